@@ -1,0 +1,92 @@
+import * as Either from 'effect/Either'
+import * as z from 'zod'
+import type { Day } from './days'
+import { newestFirst } from './history'
+import { CUTTING_RANGE, MAX_ENTRY_TEXT } from './limits'
+import {
+  type DiaryEntry,
+  daySchema,
+  ENTRY_TYPES,
+  type HistoryItem,
+  POT_SIZES,
+  type PotSize,
+  photoPathSchema,
+} from './schema'
+import { type Checked, checkNotFuture, checkNumber, checkText } from './typing'
+
+/** The editor as typed. It keeps the fields of every type until Save. */
+export const entryFormSchema = z.object({
+  type: z.enum(ENTRY_TYPES),
+  date: daySchema,
+  text: z.string(),
+  newPotSize: z.enum(POT_SIZES).nullable(),
+  cuttingCount: z.string(),
+  photos: z.array(photoPathSchema),
+})
+export type EntryForm = z.infer<typeof entryFormSchema>
+
+export type EntryInput = Omit<DiaryEntry, 'id' | 'createdAt'>
+
+export const blankEntryForm = (today: Day): EntryForm => ({
+  type: 'note',
+  date: today,
+  text: '',
+  newPotSize: null,
+  cuttingCount: '',
+  photos: [],
+})
+
+export const entryFormOf = (
+  { type, date, text, newPotSize, cuttingCount, photos }: DiaryEntry,
+  digits: (value: number) => string
+): EntryForm => ({
+  type,
+  date,
+  text,
+  newPotSize,
+  cuttingCount: cuttingCount === null ? '' : digits(cuttingCount),
+  photos,
+})
+
+export interface EntryFormChecks {
+  date: Checked<Day>
+  text: Checked<string>
+  cuttingCount: Checked<number | null>
+}
+
+export const checkEntryForm = (
+  form: EntryForm,
+  latestDay: Day
+): EntryFormChecks => ({
+  date: checkNotFuture(form.date, latestDay),
+  text: checkText(form.text, MAX_ENTRY_TEXT, form.type === 'note'),
+  cuttingCount:
+    form.type === 'cutting' && form.cuttingCount.trim() !== ''
+      ? checkNumber(form.cuttingCount, CUTTING_RANGE)
+      : Either.right(null),
+})
+
+export const entryInputOf = (
+  form: EntryForm,
+  checks: EntryFormChecks
+): Checked<EntryInput> =>
+  Either.map(Either.all({ ...checks }), (fields) => ({
+    ...form,
+    ...fields,
+    newPotSize: form.type === 'repotting' ? form.newPotSize : null,
+  }))
+
+/**
+ * The pot that saving `entry` gives the plant: only a size that is new or
+ * changed counts, and only on the newest repotting that names one.
+ */
+export function potSetBy(
+  entry: DiaryEntry,
+  before: DiaryEntry | undefined,
+  newestOther: HistoryItem | undefined
+): PotSize | null {
+  if (entry.newPotSize === before?.newPotSize) return null
+  return newestOther && newestFirst(newestOther, entry) < 0
+    ? null
+    : entry.newPotSize
+}

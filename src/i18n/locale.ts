@@ -1,0 +1,102 @@
+import { I18n } from 'i18n-js'
+import { toJalaali } from 'jalaali-js'
+import { speciesOf } from '@/domain/catalog'
+import { type Day, daysBetween, momentOn } from '@/domain/days'
+import type { Language } from '@/domain/schema'
+import { isolate } from './bidi'
+import { isRtl } from './language'
+import { MESSAGES, type MessageKey } from './messages'
+
+/** Everything that turns a value into words of one language. */
+export interface Locale {
+  language: Language
+  /** Numbers among `values` appear in the language's digits. */
+  t(key: MessageKey, values?: Record<string, string | number>): string
+  digits(value: number | string): string
+  /** The owner's text, for use inside a sentence. */
+  quote(text: string): string
+  days(count: number): string
+  /** With the year: "6 January 2027". */
+  date(day: Day): string
+  /** With the weekday: "Wednesday, 6 January". */
+  weekdayDate(day: Day): string
+  /** "Today", "Tomorrow", "In 3 days", "Yesterday", "3 days ago". */
+  relative(day: Day, today: Day): string
+  /** Like `relative`, but a day that has passed is "3 days overdue". */
+  due(day: Day, today: Day): string
+  time(hour: number, minute: number): string
+  speciesName(speciesId: string): string
+  compare(a: string, b: string): number
+}
+
+// Dates and digits are converted here, as Hermes leaves Intl's to each system.
+function createLocale(language: Language): Locale {
+  const digits = (value: number | string): string =>
+    language === 'fa'
+      ? String(value).replace(/\d/g, (digit) => '۰۱۲۳۴۵۶۷۸۹'.charAt(+digit))
+      : String(value)
+
+  const i18n = new I18n(
+    { [language]: MESSAGES[language] },
+    { locale: language }
+  )
+  // One pass, so a nickname that looks like a placeholder stays as it is.
+  i18n.interpolate = (_, message, values) =>
+    message.replace(/%\{(\w+)\}/g, (_, name: string) =>
+      typeof values[name] === 'number' ? digits(values[name]) : values[name]
+    )
+  const t: Locale['t'] = (key, values) => i18n.t(key, values)
+
+  const { months, weekdays } = MESSAGES[language].calendar
+  function partsOf(day: Day): Record<string, string | number> {
+    const moment = momentOn(day)
+    const { jy, jm, jd } =
+      language === 'fa'
+        ? toJalaali(moment)
+        : {
+            jy: moment.getFullYear(),
+            jm: moment.getMonth() + 1,
+            jd: moment.getDate(),
+          }
+    return {
+      year: jy,
+      month: months[jm - 1] ?? '',
+      day: jd,
+      weekday: weekdays[moment.getDay()] ?? '',
+    }
+  }
+
+  function relative(day: Day, today: Day): string {
+    const count = daysBetween(today, day)
+    if (count === 0) return t('calendar.today')
+    return t(count > 0 ? 'calendar.ahead' : 'calendar.ago', {
+      count: Math.abs(count),
+    })
+  }
+
+  return {
+    language,
+    t,
+    digits,
+    relative,
+    quote: (text) => isolate(text, isRtl(language)),
+    days: (count) => t('calendar.days', { count }),
+    date: (day) => t('calendar.date', partsOf(day)),
+    weekdayDate: (day) => t('calendar.weekdayDate', partsOf(day)),
+    due: (day, today) =>
+      day < today
+        ? t('calendar.overdue', { count: daysBetween(day, today) })
+        : relative(day, today),
+    time: (...parts) =>
+      digits(parts.map((part) => String(part).padStart(2, '0')).join(':')),
+    speciesName: (speciesId) => speciesOf(speciesId).names[language][0] ?? speciesId,
+    compare: new Intl.Collator(language, { numeric: true }).compare,
+  }
+}
+
+const locales: Partial<Record<Language, Locale>> = {}
+
+export function localeOf(language: Language): Locale {
+  locales[language] ??= createLocale(language)
+  return locales[language]
+}

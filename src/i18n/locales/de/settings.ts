@@ -1,0 +1,38 @@
+import type { Messages } from '../../messages'
+
+export const settings: Messages['settings'] = {
+  title: 'Einstellungen',
+  language: 'Sprache',
+  system: 'System',
+  reminders: 'Erinnerungen',
+  time: 'Uhrzeit',
+  timeHint: 'Um Akku zu sparen, kann das Handy sie etwas später zustellen.',
+  browserHint:
+    'Im Browser erscheinen Erinnerungen nur, solange diese Seite geöffnet ist.',
+  permission: {
+    label: 'Mitteilungen',
+    granted: 'Erlaubt',
+    denied: 'Blockiert',
+    undetermined: 'Noch nicht erlaubt',
+  },
+  privacy: 'Datenschutz',
+  privacyText:
+    'Über die App verlassen keine Daten dieses Gerät. Es gibt kein Konto, keinen Server, keine Werbung und kein Tracking, und deine Pflanzen und Fotos bleiben aus Cloud-Backups heraus. Wenn du die App entfernst, werden auch ihre Daten gelöscht.',
+  privacyTransfer:
+    'Nutzt du die Umzugsfunktion deines Handys, kann sie die Daten auf das neue Gerät kopieren.',
+  privacyBrowser:
+    'Im Browser geht alles verloren, wenn du die Daten dieser Website löschst.',
+  erase: {
+    action: 'Alle Daten löschen',
+    body: 'Das löscht alle Pflanzen samt Verlauf, Fotos und Erinnerungen und lässt sich nicht rückgängig machen. Sprache und Uhrzeit bleiben erhalten.',
+    word: 'LÖSCHEN',
+    prompt: 'Gib zur Bestätigung „%{word}“ ein',
+    done: 'Alle Daten wurden gelöscht.',
+  },
+  restart: {
+    title: 'App neu starten?',
+    body: 'Die Leserichtung ändert sich nach einem Neustart. Falls nicht, schließe die App und öffne sie erneut.',
+    now: 'Jetzt neu starten',
+    later: 'Später',
+  },
+}

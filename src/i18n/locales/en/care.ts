@@ -1,0 +1,31 @@
+export const care = {
+  water: {
+    task: 'Water',
+    past: 'Watered',
+    logged: 'Watered %{name}',
+    when: 'When did you water?',
+    interval: 'Water interval in days',
+  },
+  fertilize: {
+    task: 'Fertilize',
+    past: 'Fertilized',
+    logged: 'Fertilized %{name}',
+    when: 'When did you fertilize?',
+    interval: 'Fertilize interval in days',
+  },
+  done: 'Done',
+  doneNow: 'Done now',
+  undo: 'Undo',
+  alreadyLogged: 'Already logged',
+  logPast: 'Log past date',
+  earlierDay: 'An earlier day',
+  logDay: 'Log this day',
+  lastDone: 'Last done',
+  never: 'Not yet',
+  nextDue: 'Next due',
+  remove: {
+    action: 'Remove',
+    title: 'Remove this from the timeline?',
+    body: 'The due date will follow the care that remains.',
+  },
+}

@@ -1,0 +1,32 @@
+export const interval = {
+  title: 'Change interval',
+  suggested: 'Suggested',
+  custom: 'Custom',
+  shorter: 'One day less',
+  longer: 'One day more',
+  use: 'Use suggestion (%{days})',
+  reset: 'Reset to suggestion (%{days})',
+  base: '%{days} for this species',
+  influence: {
+    light_low: 'longer in low light',
+    light_medium: 'a little longer in medium light',
+    light_direct: 'shorter in direct sun',
+    pot_small: 'shorter in a small pot',
+    pot_large: 'longer in a large pot',
+    outdoor: 'shorter outdoors',
+  },
+  result: 'so %{days}',
+  capped:
+    'The range is %{min}–%{max} days, so the suggestion is capped at %{days}.',
+  dormant: 'Rests in winter and may need less then.',
+  nextDue: 'Next due: %{date} (%{relative})',
+  makesOverdue: 'This makes the plant overdue.',
+  notDoneYet: 'The interval starts once you first log this care.',
+  changes: 'What this changes',
+  recomputed: {
+    one: '%{task}: recomputed from %{from} days to %{count} day.',
+    other: '%{task}: recomputed from %{from} to %{count} days.',
+  },
+  unchanged: '%{task}: still %{to}.',
+  kept: '%{task}: kept at %{days} because it is custom. The suggestion is now %{to}.',
+}

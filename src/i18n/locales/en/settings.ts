@@ -1,0 +1,34 @@
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  system: 'System',
+  reminders: 'Reminders',
+  time: 'Reminder time',
+  timeHint: 'To save battery, a phone may deliver it a little later.',
+  browserHint: 'In a browser, reminders appear only while this page is open.',
+  permission: {
+    label: 'Notifications',
+    granted: 'Allowed',
+    denied: 'Blocked',
+    undetermined: 'Not allowed yet',
+  },
+  privacy: 'Privacy',
+  privacyText:
+    'No data leaves this device through the app. There is no account, server, advertising or tracking, and your plants and photos are kept out of cloud backups. Removing the app removes its data.',
+  privacyTransfer:
+    'Your phone’s own tool for moving to a new phone may copy the data when you use it.',
+  privacyBrowser: 'In a browser, clearing this site’s data removes everything.',
+  erase: {
+    action: 'Delete all data',
+    body: 'This deletes every plant with its history, photos and reminders, and cannot be undone. Your language and reminder time stay.',
+    word: 'DELETE',
+    prompt: 'Type “%{word}” to confirm',
+    done: 'All data was deleted.',
+  },
+  restart: {
+    title: 'Restart the app?',
+    body: 'The layout changes direction after a restart. If it does not, close the app and open it again.',
+    now: 'Restart now',
+    later: 'Later',
+  },
+}

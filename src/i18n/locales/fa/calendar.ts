@@ -1,0 +1,54 @@
+import type { Messages } from '../../messages'
+
+export const calendar: Messages['calendar'] = {
+  months: [
+    'فروردین',
+    'اردیبهشت',
+    'خرداد',
+    'تیر',
+    'مرداد',
+    'شهریور',
+    'مهر',
+    'آبان',
+    'آذر',
+    'دی',
+    'بهمن',
+    'اسفند',
+  ],
+  weekdays: [
+    'یکشنبه',
+    'دوشنبه',
+    'سه‌شنبه',
+    'چهارشنبه',
+    'پنجشنبه',
+    'جمعه',
+    'شنبه',
+  ],
+  date: '%{day} %{month} %{year}',
+  weekdayDate: '%{weekday} %{day} %{month}',
+  today: 'امروز',
+  ahead: {
+    one: 'فردا',
+    other: '%{count} روز دیگر',
+  },
+  ago: {
+    one: 'دیروز',
+    other: '%{count} روز پیش',
+  },
+  overdue: {
+    one: '%{count} روز تأخیر',
+    other: '%{count} روز تأخیر',
+  },
+  days: {
+    one: '%{count} روز',
+    other: '%{count} روز',
+  },
+  dayUnit: {
+    one: 'روز',
+    other: 'روز',
+  },
+  every: {
+    one: 'هر روز',
+    other: 'هر %{count} روز',
+  },
+}

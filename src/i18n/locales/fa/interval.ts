@@ -1,0 +1,33 @@
+import type { Messages } from '../../messages'
+
+export const interval: Messages['interval'] = {
+  title: 'تغییر فاصله',
+  suggested: 'پیشنهادی',
+  custom: 'دلخواه',
+  shorter: 'یک روز کمتر',
+  longer: 'یک روز بیشتر',
+  use: 'استفاده از پیشنهاد (%{days})',
+  reset: 'بازگشت به پیشنهاد (%{days})',
+  base: '%{days} برای این گونه',
+  influence: {
+    light_low: 'در نور کم بیشتر',
+    light_medium: 'در نور متوسط کمی بیشتر',
+    light_direct: 'در آفتاب مستقیم کمتر',
+    pot_small: 'در گلدان کوچک کمتر',
+    pot_large: 'در گلدان بزرگ بیشتر',
+    outdoor: 'در فضای باز کمتر',
+  },
+  result: 'پس %{days}',
+  capped: 'بازهٔ مجاز %{min} تا %{max} روز است، پس پیشنهاد به %{days} محدود شد.',
+  dormant: 'زمستان استراحت می‌کند و شاید کمتر بخواهد.',
+  nextDue: 'نوبت بعدی: %{date} (%{relative})',
+  makesOverdue: 'با این فاصله، نوبت گیاه عقب‌افتاده می‌شود.',
+  notDoneYet: 'فاصله از اولین باری که ثبت کنید حساب می‌شود.',
+  changes: 'آنچه تغییر می‌کند',
+  recomputed: {
+    one: '%{task}: از %{from} به %{count} روز تغییر کرد.',
+    other: '%{task}: از %{from} به %{count} روز تغییر کرد.',
+  },
+  unchanged: '%{task}: همان %{to} می‌ماند.',
+  kept: '%{task}: چون دلخواه است همان %{days} می‌ماند. پیشنهاد تازه %{to} است.',
+}

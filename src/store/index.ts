@@ -1,0 +1,28 @@
+import { randomUUID } from 'expo-crypto'
+import { getLocales } from 'expo-localization'
+import { useStore } from 'zustand'
+import type { Plant } from '@/domain/schema'
+import { localeOf } from '@/i18n/locale'
+import { photoStore } from '@/photos/device'
+import { createScheduler } from '@/reminders/device'
+import { repository } from '@/storage/device'
+import type { AppState } from './core'
+import { type App, createApp } from './createApp'
+
+/** The app on this device's own storage, photo folder and notifications. */
+export const app: App = createApp({
+  repository,
+  photos: photoStore,
+  scheduler: createScheduler(() =>
+    localeOf(app.store.getState().language).t('reminders.channel')
+  ),
+  now: () => new Date(),
+  newId: randomUUID,
+  systemLanguages: () => getLocales().map(({ languageTag }) => languageTag),
+})
+
+export const useApp = <T>(select: (state: AppState) => T): T =>
+  useStore(app.store, select)
+
+export const usePlant = (plantId: string | undefined): Plant | undefined =>
+  useApp(({ plants }) => plants.find(({ id }) => id === plantId))

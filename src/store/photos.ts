@@ -1,0 +1,55 @@
+import * as Either from 'effect/Either'
+import type { Draft } from '@/domain/draft'
+import { MAX_PHOTO_MB } from '@/domain/limits'
+import { NotAnImageError, photoPath } from '@/photos/photoStore'
+import type { PickedPhoto } from '@/photos/picker'
+import { attempt, type Core, Refusal, type Result } from './core'
+import type { LoosePhotos } from './loosePhotos'
+
+export interface PhotoActions {
+  /** Stores a picture for an open editor and gives its path. */
+  addPhoto(plantId: string, picked: PickedPhoto): Result<string>
+  /** The editor has closed: those that it did not save are deleted. */
+  releasePhotos(paths: Iterable<string>): void
+  /** Drops a picture that was picked but has no place. */
+  discardPicked(picked: PickedPhoto): Result
+  photoUri(path: string): Result<string | null>
+  /** Keeps an editor's content while the picker is open; null ends that. */
+  saveDraft(draft: Draft | null): Result
+}
+
+export function photoActions(core: Core, loose: LoosePhotos): PhotoActions {
+  async function store(path: string, picked: PickedPhoto): Promise<string> {
+    if ((picked.fileSize ?? 0) > MAX_PHOTO_MB * 2 ** 20) {
+      throw new Refusal('photoTooLarge')
+    }
+    loose.held.add(path)
+    Either.getOrThrow(await core.run(() => loose.suspect([path])))
+    // Outside the queue: encoding takes a while, and logging must not wait.
+    await core.photos.save(path, picked.uri).catch((error) => {
+      throw error instanceof NotAnImageError ? new Refusal('notAnImage') : error
+    })
+    return path
+  }
+
+  const actions: PhotoActions = {
+    async addPhoto(plantId, picked) {
+      const path = photoPath(plantId, core.newId())
+      const result = await attempt(store(path, picked))
+      if (Either.isLeft(result)) actions.releasePhotos([path])
+      await actions.discardPicked(picked)
+      return result
+    },
+    releasePhotos(paths) {
+      for (const path of paths) loose.held.delete(path)
+      loose.sweepLater()
+    },
+    discardPicked: ({ uri }) => attempt(core.photos.discardSource(uri)),
+    photoUri: (path) => attempt(core.photos.uriOf(path)),
+    saveDraft(draft) {
+      core.store.setState({ interrupted: null })
+      return core.run(() => core.repository.saveDraft(draft))
+    },
+  }
+  return actions
+}

@@ -56,9 +56,10 @@ export interface EntryFormChecks {
 
 export const checkEntryForm = (
   form: EntryForm,
-  latestDay: Day
+  today: Day,
+  saved: DiaryEntry | undefined
 ): EntryFormChecks => ({
-  date: checkNotFuture(form.date, latestDay),
+  date: checkNotFuture(form.date, today, saved?.date),
   text: checkText(form.text, MAX_ENTRY_TEXT, form.type === 'note'),
   cuttingCount:
     form.type === 'cutting' && form.cuttingCount.trim() !== ''

@@ -79,11 +79,12 @@ export interface PlantFormChecks extends Record<Kind, Checked<Override>> {
 
 export const checkPlantForm = (
   form: PlantForm,
-  latestDay: Day
+  today: Day,
+  saved: Plant | undefined
 ): PlantFormChecks => ({
   nickname: checkText(form.nickname, MAX_NICKNAME, true),
   acquiredOn: form.acquiredOn
-    ? checkNotFuture(form.acquiredOn, latestDay)
+    ? checkNotFuture(form.acquiredOn, today, saved?.acquiredOn)
     : Either.right(null),
   ...perKind((kind) => checkOverride(kind, form[kind])),
 })

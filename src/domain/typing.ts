@@ -52,8 +52,15 @@ export function checkText(
     : Either.right(text)
 }
 
-export const checkNotFuture = (day: Day, today: Day): Checked<Day> =>
-  day > today ? Either.left({ code: 'futureDate' }) : Either.right(day)
+/** A `saved` day passes: after travel west it can lie in the future. */
+export const checkNotFuture = (
+  day: Day,
+  today: Day,
+  saved?: Day | null
+): Checked<Day> =>
+  day > today && day !== saved
+    ? Either.left({ code: 'futureDate' })
+    : Either.right(day)
 
 /**
  * A form of `text` that is the same whatever the letter case, spacing, umlaut

@@ -89,7 +89,8 @@ function createLocale(language: Language): Locale {
         : relative(day, today),
     time: (...parts) =>
       digits(parts.map((part) => String(part).padStart(2, '0')).join(':')),
-    speciesName: (speciesId) => speciesOf(speciesId).names[language][0] ?? speciesId,
+    speciesName: (speciesId) =>
+      speciesOf(speciesId).names[language][0] ?? speciesId,
     compare: new Intl.Collator(language, { numeric: true }).compare,
   }
 }

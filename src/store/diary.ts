@@ -1,8 +1,10 @@
+import * as Either from 'effect/Either'
 import { dayOf } from '@/domain/days'
 import { type EntryInput, potSetBy } from '@/domain/entryForm'
 import { isDiaryEntry } from '@/domain/history'
 import { effectsOf, type IntervalEffect, recompute } from '@/domain/schedule'
 import type { DiaryEntry, PotSize } from '@/domain/schema'
+import { checkNotFuture } from '@/domain/typing'
 import type { HistorySlice, PlantFile } from '@/storage/repository'
 import { commit, openPlant } from './collection'
 import { type Core, Refusal, type Result } from './core'
@@ -18,12 +20,12 @@ export interface DiaryActions {
   readTimeline(plantId: string, limit: number): Result<HistorySlice>
   readEntry(plantId: string, entryId: string): Result<DiaryEntry>
   /** Tells what changed if the entry gave the plant another pot. */
-  addEntry(
+  addEntry(plantId: string, input: EntryInput): Result<Repotted | null>
+  editEntry(
     plantId: string,
     entryId: string,
     input: EntryInput
   ): Result<Repotted | null>
-  editEntry: DiaryActions['addEntry']
   deleteEntry(plantId: string, entryId: string): Result
 }
 
@@ -39,9 +41,8 @@ export function diaryActions(core: Core, loose: LoosePhotos): DiaryActions {
     entry: DiaryEntry,
     before?: DiaryEntry
   ): Promise<Repotted | null> {
-    if (entry.date > dayOf(core.now()) && entry.date !== before?.date) {
-      throw new Refusal('futureDate')
-    }
+    const date = checkNotFuture(entry.date, dayOf(core.now()), before?.date)
+    if (Either.isLeft(date)) throw new Refusal('futureDate')
     const { items } = await file.read({
       limit: 1,
       types: entry.newPotSize ? ['repotting'] : [],
@@ -67,11 +68,11 @@ export function diaryActions(core: Core, loose: LoosePhotos): DiaryActions {
     readEntry: (plantId, entryId) =>
       core.run(async () => findEntry(await openPlant(core, plantId), entryId)),
 
-    addEntry: (plantId, id, input) =>
+    addEntry: (plantId, input) =>
       core.run(async () =>
         save(await openPlant(core, plantId), {
           ...input,
-          id,
+          id: core.newId(),
           createdAt: core.now().toISOString(),
         })
       ),

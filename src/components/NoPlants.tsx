@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react'
+import { useLocale } from '@/hooks/useLocale'
+import { Notice } from './Notice'
+import { startAddingPlant } from './navigation'
+
+export function NoPlants(): ReactElement {
+  const { t } = useLocale()
+  return (
+    <Notice
+      level={2}
+      title={t('plants.empty')}
+      body={t('plants.emptyHint')}
+      action={{
+        label: t('plants.add'),
+        testID: 'add-first-plant',
+        onPress: startAddingPlant,
+      }}
+    />
+  )
+}

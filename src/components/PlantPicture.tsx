@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { speciesOf } from '@/domain/catalog'
+import { Photo } from './Photo'
+import { SpeciesArt } from './SpeciesArt'
+
+interface Props {
+  plant: { speciesId: string; photoPath?: string | null }
+  /** Its size and shape. */
+  className: string
+  label?: string
+}
+
+/** The plant's photo, or a drawing of its group. */
+export function PlantPicture({
+  plant: { speciesId, photoPath },
+  className,
+  label = '',
+}: Props): ReactElement {
+  return (
+    <View className={`overflow-hidden bg-well ${className}`}>
+      {photoPath ? (
+        <Photo path={photoPath} label={label} />
+      ) : (
+        <SpeciesArt group={speciesOf(speciesId).group} />
+      )}
+    </View>
+  )
+}

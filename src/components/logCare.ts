@@ -1,0 +1,29 @@
+import * as Either from 'effect/Either'
+import * as Haptics from 'expo-haptics'
+import type { Day } from '@/domain/days'
+import type { Kind, Plant } from '@/domain/schema'
+import { app } from '@/store'
+import { report, showFailure, showToast } from './toasts'
+
+/** Done as the owner sees it: stored at once, with a buzz and an Undo. */
+export async function logCare(
+  plant: Plant,
+  kind: Kind,
+  day?: Day
+): Promise<boolean> {
+  const result = await app.logCare(plant.id, kind, day)
+  if (Either.isLeft(result)) {
+    showFailure(result.left)
+    return false
+  }
+  const event = result.right
+  if (event) {
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)
+    showToast(
+      ({ t, quote }) =>
+        t(`care.${kind}.logged`, { name: quote(plant.nickname) }),
+      { onUndo: () => report(app.removeCare(plant.id, event.id)) }
+    )
+  } else showToast(({ t }) => t('care.alreadyLogged'))
+  return true
+}

@@ -1,0 +1,46 @@
+import * as Either from 'effect/Either'
+import { useNavigation } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import { useRef, useState } from 'react'
+import { showFailure } from '@/components/toasts'
+import type { Result } from '@/store/core'
+
+export interface EditorExit {
+  /** Set while the owner is asked whether to discard their changes. */
+  question: { discard(): void; stay(): void } | null
+  /** Runs the write that ends the editor, once, and then `leave`. */
+  finish<T>(write: () => Result<T>, leave: (value: T) => void): Promise<void>
+}
+
+/** `stepBack`, when given, answers the back button instead of leaving. */
+export function useEditorExit(
+  isChanged: boolean,
+  stepBack?: () => void
+): EditorExit {
+  const navigation = useNavigation()
+  const phase = useRef<'editing' | 'writing' | 'finished'>('editing')
+  const [question, setQuestion] = useState<EditorExit['question']>(null)
+
+  usePreventRemove(isChanged || !!stepBack, ({ data: { action } }) => {
+    const discard = (): void => {
+      setQuestion(null)
+      navigation.dispatch(action)
+    }
+    const isBack = action.type === 'GO_BACK' || action.type === 'POP'
+    if (phase.current === 'finished') discard()
+    else if (stepBack && isBack) stepBack()
+    else if (isChanged) setQuestion({ discard, stay: () => setQuestion(null) })
+    else discard()
+  })
+
+  return {
+    question,
+    async finish(write, leave) {
+      if (phase.current !== 'editing') return
+      phase.current = 'writing'
+      const result = await write()
+      phase.current = Either.isRight(result) ? 'finished' : 'editing'
+      Either.match(result, { onLeft: showFailure, onRight: leave })
+    },
+  }
+}

@@ -1,0 +1,85 @@
+import * as Either from 'effect/Either'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { showFailure, showToast } from '@/components/toasts'
+import { type Draft, photosOfDraft } from '@/domain/draft'
+import { MAX_ENTRY_PHOTOS } from '@/domain/limits'
+import {
+  interruptedPick,
+  type PhotoSource,
+  type PickedPhoto,
+  pickPhotos,
+} from '@/photos/picker'
+import { app } from '@/store'
+
+export interface PhotoPicker {
+  progress: { step: number; steps: number } | null
+  isCameraDenied: boolean
+  /** How many photos one pick may still add. */
+  room: number
+  pick(source: PhotoSource): Promise<void>
+}
+
+/** Adds photos to the editor that `draft` describes, and cleans up after it. */
+export function usePhotoPicker(
+  draft: Draft,
+  isRestored: boolean,
+  onAdded: (path: string) => void
+): PhotoPicker {
+  const [progress, setProgress] = useState<PhotoPicker['progress']>(null)
+  const [isCameraDenied, setCameraDenied] = useState(false)
+  const editor = useRef({ isOpen: true, paths: photosOfDraft(draft) }).current
+  const room =
+    draft.editor === 'plant' ? 1 : MAX_ENTRY_PHOTOS - draft.form.photos.length
+
+  // One at a time: Android decodes each picture at its full size.
+  async function add(picked: PickedPhoto[]): Promise<void> {
+    const steps = Math.min(picked.length, room)
+    if (picked.length > room) {
+      showToast(({ t }) => t('photos.full', { max: MAX_ENTRY_PHOTOS }))
+    }
+    for (const [place, photo] of picked.entries()) {
+      if (place >= room || !editor.isOpen) {
+        await app.discardPicked(photo)
+        continue
+      }
+      setProgress({ step: place + 1, steps })
+      const result = await app.addPhoto(draft.plantId, photo)
+      if (Either.isLeft(result)) showFailure(result.left)
+      else if (!editor.isOpen) app.releasePhotos([result.right])
+      else {
+        editor.paths.push(result.right)
+        onAdded(result.right)
+      }
+    }
+    setProgress(null)
+  }
+
+  async function pick(source: PhotoSource): Promise<void> {
+    await app.saveDraft(draft)
+    const picked = await pickPhotos(source, room).catch(() => {
+      if (source === 'library') showFailure('notAnImage')
+      else showToast(({ t }) => t('photos.cameraFailed'), { isError: true })
+      return []
+    })
+    void app.saveDraft(null)
+    setCameraDenied(picked === 'denied')
+    if (picked !== 'denied') await add(picked)
+  }
+
+  const resume = useEffectEvent(async () => {
+    if (!isRestored) return
+    void app.saveDraft(null)
+    await add(await interruptedPick())
+  })
+
+  useEffect(() => {
+    editor.isOpen = true
+    void resume()
+    return () => {
+      editor.isOpen = false
+      app.releasePhotos(editor.paths)
+    }
+  }, [editor])
+
+  return { progress, isCameraDenied, room, pick }
+}

@@ -1,0 +1,134 @@
+import * as Either from 'effect/Either'
+import { type ReactElement, useRef, useState } from 'react'
+import type { TextInput } from 'react-native'
+import { DeleteButton } from '@/components/DeleteButton'
+import { EditorScreen } from '@/components/EditorScreen'
+import { goBack } from '@/components/navigation'
+import { PhotoWell } from '@/components/PhotoWell'
+import { DayField } from '@/components/picker/DayField'
+import { Button } from '@/components/ui/Button'
+import { ChoiceField, TextField } from '@/components/ui/Field'
+import { FormScroll } from '@/components/ui/FormScroll'
+import { type DiaryEntry, ENTRY_TYPES, POT_SIZES } from '@/domain/schema'
+import { useLocale } from '@/hooks/useLocale'
+import { inputErrorText } from '@/i18n/inputErrorText'
+import { app } from '@/store'
+import { useEntryEditor } from '../useEntryEditor'
+
+const POT_OPTIONS = ['same', ...POT_SIZES] as const
+
+interface Props {
+  plantId: string
+  /** Undefined for a new entry. */
+  entry: DiaryEntry | undefined
+}
+
+export function EntryEditor({ plantId, entry }: Props): ReactElement {
+  const locale = useLocale()
+  const { t } = locale
+  const { form, checks, picker, exit, save } = useEntryEditor(plantId, entry)
+  const { values, change } = form
+  const textField = useRef<TextInput>(null)
+  const [hasTriedSave, setTriedSave] = useState(false)
+  const optional = (label: string): string => t('common.optional', { label })
+
+  return (
+    <EditorScreen
+      title={t(entry ? 'diary.edit' : 'diary.add')}
+      exit={exit}
+      footer={
+        <Button
+          testID="save"
+          label={t('common.save')}
+          disabled={
+            picker.progress !== null ||
+            Either.isLeft(checks.date) ||
+            Either.isLeft(checks.cuttingCount)
+          }
+          onPress={() => {
+            setTriedSave(true)
+            if (!save()) textField.current?.focus()
+          }}
+        />
+      }
+    >
+      <FormScroll>
+        <ChoiceField
+          testID="entry-type"
+          label={t('diary.typeLabel')}
+          options={ENTRY_TYPES}
+          value={values.type}
+          labelOf={(type) => t(`diary.type.${type}`)}
+          onChange={(type) => change({ type })}
+        />
+        {values.type === 'repotting' && (
+          <ChoiceField
+            testID="pot"
+            label={t('diary.newPot')}
+            options={POT_OPTIONS}
+            value={values.newPotSize ?? 'same'}
+            labelOf={(size) =>
+              t(size === 'same' ? 'diary.samePot' : `plants.pot.${size}`)
+            }
+            onChange={(size) =>
+              change({ newPotSize: size === 'same' ? null : size })
+            }
+          />
+        )}
+        {values.type === 'cutting' && (
+          <TextField
+            testID="cutting-count"
+            label={optional(t('diary.cuttingCount'))}
+            inputMode="numeric"
+            value={values.cuttingCount}
+            error={inputErrorText(checks.cuttingCount, locale)}
+            onChangeText={(cuttingCount) => change({ cuttingCount })}
+          />
+        )}
+        <DayField
+          testID="entry-date"
+          label={t('diary.date')}
+          value={values.date}
+          error={inputErrorText(checks.date, locale)}
+          onChange={(date) => change({ date })}
+        />
+        <TextField
+          ref={textField}
+          multiline
+          testID="entry-text"
+          label={
+            values.type === 'note' ? t('diary.text') : optional(t('diary.text'))
+          }
+          textAlignVertical="top"
+          className="h-32"
+          value={values.text}
+          error={
+            hasTriedSave || values.text !== ''
+              ? inputErrorText(checks.text, locale)
+              : undefined
+          }
+          onChangeText={(text) => change({ text })}
+        />
+        <PhotoWell
+          label={t('photos.several')}
+          paths={values.photos}
+          picker={picker}
+          onRemove={(path) =>
+            change({ photos: values.photos.filter((kept) => kept !== path) })
+          }
+        />
+        {entry && (
+          <DeleteButton
+            testID="delete-entry"
+            label={t('diary.delete.action')}
+            question={t('diary.delete.title')}
+            consequence={t('diary.delete.body')}
+            onDelete={() =>
+              exit.finish(() => app.deleteEntry(plantId, entry.id), goBack)
+            }
+          />
+        )}
+      </FormScroll>
+    </EditorScreen>
+  )
+}

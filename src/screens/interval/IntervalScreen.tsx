@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactElement } from 'react'
+import { MissingScreen } from '@/components/MissingScreen'
+import { KINDS } from '@/domain/schema'
+import { usePlant } from '@/store'
+import { IntervalForm } from './components/IntervalForm'
+
+export function IntervalScreen(): ReactElement {
+  const params = useLocalSearchParams<{ id: string; kind: string }>()
+  const plant = usePlant(params.id)
+  const kind = KINDS.find((known) => known === params.kind)
+  return plant && kind ? (
+    <IntervalForm plant={plant} kind={kind} />
+  ) : (
+    <MissingScreen />
+  )
+}

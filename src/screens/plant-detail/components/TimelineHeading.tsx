@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { openEntry } from '@/components/navigation'
+import { UnreadableBanner } from '@/components/UnreadableBanner'
+import { Banner } from '@/components/ui/Banner'
+import { Button } from '@/components/ui/Button'
+import { Text } from '@/components/ui/Text'
+import { useLocale } from '@/hooks/useLocale'
+import type { Timeline } from '../useTimeline'
+
+interface Props {
+  plantId: string
+  timeline: Timeline
+}
+
+export function TimelineHeading({
+  plantId,
+  timeline: { slice, retry },
+}: Props): ReactElement {
+  const { t } = useLocale()
+  return (
+    <View className="gap-3 px-4 pt-5">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text level={2} size="heading">
+          {t('diary.timeline')}
+        </Text>
+        <Button
+          compact
+          testID="add-entry"
+          variant="tinted"
+          icon="add"
+          label={t('diary.add')}
+          onPress={() => openEntry(plantId, null)}
+        />
+      </View>
+      {slice === null && (
+        <Banner
+          testID="timeline-failed"
+          icon="error-outline"
+          tone="late"
+          text={t('errors.load.title')}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      )}
+      {slice && <UnreadableBanner unreadable={slice.unreadable} />}
+      {slice?.items.length === 0 && (
+        <Text size="small" colour="soft">
+          {t('diary.empty')}
+        </Text>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,35 @@
+import * as Either from 'effect/Either'
+import { useEffect, useState } from 'react'
+import type { Plant } from '@/domain/schema'
+import type { HistorySlice } from '@/storage/repository'
+import { app } from '@/store'
+
+const FIRST_ITEMS = 30
+
+export interface Timeline {
+  /** Undefined until the first read, and null after a failed one. */
+  slice: HistorySlice | null | undefined
+  showMore(): void
+  retry(): void
+}
+
+/** Reads the newest items, and again whenever the plant changes. */
+export function useTimeline(plant: Plant): Timeline {
+  const [request, setRequest] = useState({ limit: FIRST_ITEMS })
+  const [slice, setSlice] = useState<Timeline['slice']>()
+
+  useEffect(() => {
+    // The store answers in order, so the last answer is the current one.
+    void app
+      .readTimeline(plant.id, request.limit)
+      .then((result) => setSlice(Either.getOrNull(result)))
+  }, [plant, request])
+
+  return {
+    slice,
+    // Doubling keeps the total read in proportion to what was scrolled past.
+    showMore: () =>
+      slice?.hasMore && setRequest({ limit: slice.items.length * 2 }),
+    retry: () => setRequest({ ...request }),
+  }
+}

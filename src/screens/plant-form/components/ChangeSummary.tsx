@@ -1,0 +1,39 @@
+import * as Either from 'effect/Either'
+import type { ReactElement } from 'react'
+import { Banner } from '@/components/ui/Banner'
+import {
+  conditionsOf,
+  effectsOf,
+  overrideOf,
+  perKind,
+  recompute,
+} from '@/domain/schedule'
+import { useLocale } from '@/hooks/useLocale'
+import { describeEffect } from '@/i18n/intervalText'
+import type { PlantEditorState } from '../usePlantEditor'
+
+/** What the edited conditions recompute, and what they leave as custom. */
+export function ChangeSummary({
+  editor: { plant, form, checks },
+}: {
+  editor: PlantEditorState
+}): ReactElement | null {
+  const locale = useLocale()
+  if (!plant) return null
+  const overrides = perKind((kind) =>
+    Either.getOrElse(checks[kind], () => overrideOf(plant, kind))
+  )
+  const edited = recompute(plant, conditionsOf(form.values), overrides)
+  const lines = effectsOf(plant, edited).map((effect) =>
+    describeEffect(effect, locale)
+  )
+  if (lines.length === 0) return null
+  return (
+    <Banner
+      testID="changes"
+      icon="autorenew"
+      tone="leaf"
+      text={lines.join('\n')}
+    />
+  )
+}

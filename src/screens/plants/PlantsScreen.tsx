@@ -1,0 +1,75 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import { type ReactElement, useMemo, useState } from 'react'
+import { View } from 'react-native'
+import { NoPlants } from '@/components/NoPlants'
+import { startAddingPlant } from '@/components/navigation'
+import { TabTitle } from '@/components/TabTitle'
+import { Choices } from '@/components/ui/Choices'
+import { RoundButton } from '@/components/ui/RoundButton'
+import { Screen } from '@/components/ui/Screen'
+import { byNextDue } from '@/domain/agenda'
+import type { Plant } from '@/domain/schema'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
+import { useLocale } from '@/hooks/useLocale'
+import { useApp } from '@/store'
+import { PlantCard } from './components/PlantCard'
+
+const ORDERS = ['name', 'due'] as const
+
+const renderCard: ListRenderItem<Plant> = ({ item }) => (
+  <PlantCard plant={item} />
+)
+
+export function PlantsScreen(): ReactElement {
+  const { t } = useLocale()
+  const columns = useIsLargeText() ? 1 : 2
+  const plants = useApp((state) => state.plants)
+  const [order, setOrder] = useState<(typeof ORDERS)[number]>('name')
+  const sorted = useMemo(
+    () => (order === 'due' ? byNextDue(plants) : plants),
+    [plants, order]
+  )
+  return (
+    <Screen>
+      <TabTitle
+        title={t('plants.title')}
+        subtitle={t('plants.count', { count: plants.length })}
+      >
+        <RoundButton
+          solid
+          testID="add-plant"
+          icon="add"
+          label={t('plants.add')}
+          onPress={startAddingPlant}
+        />
+      </TabTitle>
+      {plants.length === 0 ? (
+        <NoPlants />
+      ) : (
+        <>
+          <View className="px-4 py-2">
+            <Choices
+              testID="sort"
+              label={t('plants.sort.label')}
+              options={ORDERS}
+              value={order}
+              labelOf={(option) => t(`plants.sort.${option}`)}
+              onChange={setOrder}
+            />
+          </View>
+          <View className="flex-1 px-2.5">
+            <FlashList
+              // A new order starts at the top.
+              key={order}
+              data={sorted}
+              numColumns={columns}
+              renderItem={renderCard}
+              keyExtractor={({ id }) => id}
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
+          </View>
+        </>
+      )}
+    </Screen>
+  )
+}

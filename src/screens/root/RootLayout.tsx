@@ -1,0 +1,53 @@
+import '@/theme/global.css'
+import { useFonts } from 'expo-font'
+import { SplashScreen } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import { type ReactElement, useEffect } from 'react'
+import { View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { Notice } from '@/components/Notice'
+import { Screen } from '@/components/ui/Screen'
+import { useLocale } from '@/hooks/useLocale'
+import { layoutIsRtl } from '@/platform/layout'
+import { app, useApp } from '@/store'
+import { FONTS } from '@/theme/fonts'
+import { Navigator } from './components/Navigator'
+
+void SplashScreen.preventAutoHideAsync()
+
+export function RootLayout(): ReactElement | null {
+  const { t } = useLocale()
+  const [hasFonts, fontError] = useFonts(FONTS)
+  const status = useApp((state) => state.status)
+  const isLoading = status === 'loading' || !(hasFonts || fontError)
+
+  useEffect(() => void app.start(), [])
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide()
+  }, [isLoading])
+
+  if (isLoading) return null
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="auto" />
+      <View
+        role="main"
+        // A browser takes its direction from this; a phone ignores it.
+        {...{ dir: layoutIsRtl() ? 'rtl' : 'ltr' }}
+        className="w-full max-w-[600px] flex-1 self-center overflow-hidden"
+      >
+        {status === 'ready' ? (
+          <Navigator />
+        ) : (
+          <Screen>
+            <Notice
+              title={t('errors.load.title')}
+              body={t('errors.load.body')}
+              action={{ label: t('common.retry'), onPress: app.start }}
+            />
+          </Screen>
+        )}
+      </View>
+    </GestureHandlerRootView>
+  )
+}

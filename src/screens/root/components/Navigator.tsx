@@ -1,0 +1,36 @@
+import { DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router'
+import { type ReactElement, useEffect } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Toaster } from 'sonner-native'
+import { goToToday } from '@/components/navigation'
+import { layoutIsRtl } from '@/platform/layout'
+import { onReminderTapped } from '@/reminders/device'
+import { usePalette } from '@/theme/usePalette'
+import { useClock } from '../useClock'
+import { useInterruptedEditor } from '../useInterruptedEditor'
+import { RestartPrompt } from './RestartPrompt'
+
+/** Clears the tab bar and a form's button. */
+const TOAST_OFFSET = 88
+
+export function Navigator(): ReactElement {
+  const colors = { ...DefaultTheme.colors, background: usePalette().page }
+  useClock()
+  useInterruptedEditor()
+  useEffect(() => onReminderTapped(goToToday), [])
+
+  return (
+    <LocaleProvider direction={layoutIsRtl() ? 'rtl' : 'ltr'}>
+      <ThemeProvider value={{ ...DefaultTheme, colors }}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </ThemeProvider>
+      <Toaster
+        position="bottom-center"
+        offset={TOAST_OFFSET + useSafeAreaInsets().bottom}
+        visibleToasts={5}
+        gap={4}
+      />
+      <RestartPrompt />
+    </LocaleProvider>
+  )
+}

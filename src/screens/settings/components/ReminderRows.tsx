@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { MomentPicker } from '@/components/picker/MomentPicker'
+import { report } from '@/components/toasts'
+import { Tap } from '@/components/ui/Tap'
+import { momentOn } from '@/domain/days'
+import { useLocale } from '@/hooks/useLocale'
+import { useToday } from '@/hooks/useToday'
+import { openSystemSettings } from '@/platform/systemSettings'
+import { app, useApp } from '@/store'
+import { SettingLine } from './SettingLine'
+
+export function ReminderRows(): ReactElement {
+  const { t, time } = useLocale()
+  const { remindersEnabled, reminderHour, reminderMinute } = useApp(
+    ({ settings }) => settings
+  )
+  const permission = useApp((state) => state.permission ?? 'denied')
+  const today = useToday()
+  const shownTime = time(reminderHour, reminderMinute)
+  const status = t(`settings.permission.${permission}`)
+  const canAsk = permission === 'undetermined'
+  const remedy = t(
+    canAsk ? 'reminders.undetermined.action' : 'common.openSettings'
+  )
+  return (
+    <>
+      <Tap
+        testID="reminders-enabled"
+        role="switch"
+        aria-checked={remindersEnabled}
+        label={t('settings.reminders')}
+        onPress={() =>
+          report(app.changeSettings({ remindersEnabled: !remindersEnabled }))
+        }
+      >
+        <SettingLine
+          icon="notifications"
+          tone="leaf"
+          label={t('settings.reminders')}
+        >
+          <View
+            className={`h-8 w-13 flex-row rounded-full p-1 ${remindersEnabled ? 'justify-end bg-leaf' : 'justify-start bg-soft'}`}
+          >
+            <View className="h-6 w-6 rounded-full bg-card" />
+          </View>
+        </SettingLine>
+      </Tap>
+      <MomentPicker
+        mode="time"
+        testID="reminder-time"
+        label={`${t('settings.time')}: ${shownTime}`}
+        value={momentOn(today, reminderHour, reminderMinute)}
+        onChange={(moment) =>
+          report(
+            app.changeSettings({
+              reminderHour: moment.getHours(),
+              reminderMinute: moment.getMinutes(),
+            })
+          )
+        }
+      >
+        <SettingLine
+          icon="schedule"
+          tone="leaf"
+          label={t('settings.time')}
+          value={shownTime}
+        />
+      </MomentPicker>
+      <Tap
+        testID="permission"
+        label={`${t('settings.permission.label')}: ${status}. ${remedy}`}
+        onPress={canAsk ? app.askPermission : openSystemSettings}
+      >
+        <SettingLine
+          icon="verified-user"
+          tone={permission === 'granted' ? 'leaf' : 'feed'}
+          label={t('settings.permission.label')}
+          value={`${status} – ${remedy}`}
+        />
+      </Tap>
+    </>
+  )
+}

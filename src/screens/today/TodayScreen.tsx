@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list'
+import * as Match from 'effect/Match'
+import { type ReactElement, useMemo } from 'react'
+import { View } from 'react-native'
+import { NoPlants } from '@/components/NoPlants'
+import { TabTitle } from '@/components/TabTitle'
+import { Screen } from '@/components/ui/Screen'
+import { useLocale } from '@/hooks/useLocale'
+import { useToday } from '@/hooks/useToday'
+import { CaughtUp } from './components/CaughtUp'
+import { GroupHeading } from './components/GroupHeading'
+import { TaskRow } from './components/TaskRow'
+import { TodayBanners } from './components/TodayBanners'
+import { keyOfRow, type Row, rowsOf } from './rows'
+import { useSteadyPlants } from './useSteadyPlants'
+
+export function TodayScreen(): ReactElement {
+  const { t, weekdayDate } = useLocale()
+  const today = useToday()
+  const { plants, doneTaskIds, done } = useSteadyPlants()
+  const rows = useMemo(() => rowsOf(plants, today), [plants, today])
+
+  const renderRow = Match.typeTags<Row>()({
+    caughtUp: () => <CaughtUp />,
+    heading: ({ group, count }) => <GroupHeading group={group} count={count} />,
+    task: (row) => (
+      <TaskRow
+        plant={row.task.plant}
+        kind={row.task.kind}
+        group={row.group}
+        isDone={doneTaskIds.includes(keyOfRow(row))}
+        onDone={done}
+      />
+    ),
+  })
+
+  return (
+    <Screen>
+      <TabTitle title={t('today.title')} subtitle={weekdayDate(today)} />
+      {plants.length === 0 ? (
+        <>
+          <TodayBanners />
+          <NoPlants />
+        </>
+      ) : (
+        <FlashList
+          data={rows}
+          renderItem={({ item }) => renderRow(item)}
+          keyExtractor={keyOfRow}
+          getItemType={(row) => row._tag}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={TodayBanners}
+          // Lets the last row scroll clear of a toast.
+          ListFooterComponent={<View className="h-20" />}
+        />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,45 @@
+import { useCallback, useEffect, useState } from 'react'
+import { logCare } from '@/components/logCare'
+import type { Kind, Plant } from '@/domain/schema'
+import { app, useApp } from '@/store'
+
+/** Longer than the gap in a double tap. */
+const HOLD_MS = 550
+
+interface Hold {
+  plants: readonly Plant[]
+  doneTaskIds: readonly string[]
+}
+
+interface SteadyPlants extends Hold {
+  done(plant: Plant, kind: Kind): Promise<void>
+}
+
+const NONE: readonly string[] = []
+
+/**
+ * The plants that Today lays out. After a Done they stay as they were for a
+ * moment, with that row ticked, so no other row slides under the finger.
+ */
+export function useSteadyPlants(): SteadyPlants {
+  const [hold, setHold] = useState<Hold | null>(null)
+  const plants = useApp((state) => hold?.plants ?? state.plants)
+
+  useEffect(() => {
+    if (!hold) return
+    const timer = setTimeout(() => setHold(null), HOLD_MS)
+    return () => clearTimeout(timer)
+  }, [hold])
+
+  const done = useCallback(async (plant: Plant, kind: Kind) => {
+    const before = app.store.getState().plants
+    setHold((held) => ({ plants: before, doneTaskIds: NONE, ...held }))
+    if (!(await logCare(plant, kind))) return
+    const { id } = plant.tasks[kind]
+    setHold(
+      (held) => held && { ...held, doneTaskIds: [...held.doneTaskIds, id] }
+    )
+  }, [])
+
+  return { plants, doneTaskIds: hold?.doneTaskIds ?? NONE, done }
+}

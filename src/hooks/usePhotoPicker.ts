@@ -27,7 +27,10 @@ export function usePhotoPicker(
 ): PhotoPicker {
   const [progress, setProgress] = useState<PhotoPicker['progress']>(null)
   const [isCameraDenied, setCameraDenied] = useState(false)
-  const editor = useRef({ isOpen: true, paths: photosOfDraft(draft) }).current
+  const editor = useRef({
+    isOpen: true,
+    paths: [...photosOfDraft(draft)],
+  }).current
   const room =
     draft.editor === 'plant' ? 1 : MAX_ENTRY_PHOTOS - draft.form.photos.length
 

@@ -1,11 +1,15 @@
 import * as Either from 'effect/Either'
-import type { Checked } from '@/domain/typing'
+import type { Checked, InputError } from '@/domain/typing'
 import type { Locale } from './locale'
+import type { MessageKey } from './messages'
 
-export const inputErrorText = (
+/** `wording` gives a field its own sentence for some errors. */
+export function inputErrorText(
   checked: Checked<unknown>,
-  { t }: Locale
-): string | undefined =>
-  Either.isLeft(checked)
-    ? t(`errors.input.${checked.left.code}`, { ...checked.left })
-    : undefined
+  { t }: Locale,
+  wording: Partial<Record<InputError['code'], MessageKey>> = {}
+): string | undefined {
+  if (Either.isRight(checked)) return undefined
+  const { code, ...values } = checked.left
+  return t(wording[code] ?? `errors.input.${code}`, values)
+}

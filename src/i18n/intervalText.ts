@@ -1,11 +1,8 @@
-import * as Either from 'effect/Either'
 import * as Match from 'effect/Match'
 import { INTERVAL_RANGE } from '@/domain/limits'
 import type { IntervalEffect } from '@/domain/schedule'
 import type { Kind } from '@/domain/schema'
 import type { Suggestion } from '@/domain/suggestion'
-import type { Checked } from '@/domain/typing'
-import { inputErrorText } from './inputErrorText'
 import type { Locale } from './locale'
 
 /** "7 days for this species, longer in low light, so 10 days." */
@@ -42,11 +39,3 @@ export function describeEffect(
     })
   )
 }
-
-export const intervalErrorText = (
-  checked: Checked<unknown>,
-  locale: Locale
-): string | undefined =>
-  Either.isLeft(checked) && checked.left.code === 'notWhole'
-    ? locale.t('errors.wholeDays')
-    : inputErrorText(checked, locale)

@@ -19,7 +19,7 @@ export const startAlign = (): 'left' | 'right' =>
 export function adoptLanguage(language: Language): void {
   root.lang = language
   root.dir = layoutIsRtl() ? 'rtl' : 'ltr'
-  document.title = localeOf(language).t('common.appName')
+  document.title = localeOf(language).t('system.name')
 }
 
 export const useTextScale = (): number => textScale

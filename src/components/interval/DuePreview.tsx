@@ -27,12 +27,14 @@ export function DuePreview({ kind, plant, days }: Props): ReactElement {
     <View testID={`due-${kind}`} aria-live="polite" className="flex-row gap-2">
       <Icon name="event" colour={colour} />
       <View className="flex-1">
-        <Text bold size="small" colour={colour}>
-          {t('interval.nextDue', {
-            date: date(day),
-            relative: due(day, today),
-          })}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text bold size="small" colour={colour}>
+            {t('interval.nextDue', { date: date(day) })}
+          </Text>
+          <Text size="small" colour={colour}>
+            {due(day, today)}
+          </Text>
+        </View>
         {note && (
           <Text size="caption" colour={day < today ? 'late' : 'soft'}>
             {note}

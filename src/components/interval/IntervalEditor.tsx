@@ -6,7 +6,8 @@ import { checkOverride } from '@/domain/plantForm'
 import { suggestionFor } from '@/domain/schedule'
 import type { Conditions, Kind, Plant } from '@/domain/schema'
 import { useLocale } from '@/hooks/useLocale'
-import { explainSuggestion, intervalErrorText } from '@/i18n/intervalText'
+import { inputErrorText } from '@/i18n/inputErrorText'
+import { explainSuggestion } from '@/i18n/intervalText'
 import { EMBLEMS } from '../emblems'
 import { Button } from '../ui/Button'
 import { Choices } from '../ui/Choices'
@@ -69,7 +70,9 @@ export function IntervalEditor({
       />
       <FieldError
         testID={`interval-${kind}`}
-        error={intervalErrorText(checked, locale)}
+        error={inputErrorText(checked, locale, {
+          notWhole: 'errors.wholeDays',
+        })}
       />
       <Choices
         stretch

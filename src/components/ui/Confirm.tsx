@@ -35,6 +35,7 @@ export function Confirm({
       {children}
       <View className="gap-2">
         <Button
+          closes
           testID="confirm"
           label={confirmLabel}
           variant={isHarmless ? 'solid' : 'danger'}
@@ -42,6 +43,7 @@ export function Confirm({
           onPress={onConfirm}
         />
         <Button
+          closes
           testID="cancel"
           label={cancelLabel ?? t('common.cancel')}
           variant="plain"

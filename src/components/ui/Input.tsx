@@ -3,7 +3,6 @@ import { TextInput, type TextInputProps } from 'react-native'
 import { layoutIsRtl } from '@/platform/layout'
 import { useApp } from '@/store'
 import { fontFor, MAX_TEXT_SCALE } from '@/theme/fonts'
-import { usePalette } from '@/theme/usePalette'
 
 export interface InputProps extends TextInputProps {
   label: string
@@ -27,9 +26,8 @@ export function Input({
     <TextInput
       aria-label={label}
       aria-invalid={isInvalid}
-      placeholderTextColor={usePalette().soft}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      className={`min-h-12 rounded-lg border bg-well py-2.5 text-ink ${isFigure ? 'px-2 text-lg' : 'px-4 text-base'} ${isInvalid ? 'border-late' : 'border-well'} ${className}`}
+      className={`min-h-12 rounded-lg border bg-well py-2.5 text-ink placeholder:text-soft ${isFigure ? 'px-2 text-lg' : 'px-4 text-base'} ${isInvalid ? 'border-late' : 'border-well'} ${className}`}
       style={{
         fontFamily: fontFor(language, isFigure),
         textAlign: isFigure ? 'center' : start,

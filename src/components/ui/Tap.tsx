@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react'
 // biome-ignore lint/style/noRestrictedImports: this is the one wrapper around it
 import { Pressable, type PressableProps } from 'react-native'
+import { raiseShield } from './TapShield'
 
 export interface TapProps extends PressableProps {
   /** What a screen reader says. */
   label: string
+  /** Its press takes it off the screen, so a double tap needs catching. */
+  closes?: boolean
 }
 
 /** Anything that can be tapped: labelled, 44 points, dimmed while pressed. */
@@ -12,6 +15,8 @@ export function Tap({
   label,
   role = 'button',
   className = '',
+  closes = false,
+  onPress,
   ...props
 }: TapProps): ReactElement {
   return (
@@ -19,6 +24,11 @@ export function Tap({
       role={role}
       aria-label={label}
       className={`min-h-11 min-w-11 active:opacity-60 ${className}`}
+      onPress={(event) => {
+        const y = event?.nativeEvent?.pageY
+        if (closes && y) raiseShield(y)
+        onPress?.(event)
+      }}
       {...props}
     />
   )

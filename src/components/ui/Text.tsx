@@ -7,7 +7,7 @@ import { fontFor, MAX_TEXT_SCALE } from '@/theme/fonts'
 import { TEXT_CLASS, type TextColour } from '@/theme/tones'
 
 const SIZE_CLASS = {
-  title: 'text-xl',
+  title: 'text-xl web:text-[min(1.625rem,39px)] web:leading-[1.45]',
   heading: 'text-lg',
   body: 'text-base',
   small: 'text-sm',
@@ -37,8 +37,9 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      className={`${SIZE_CLASS[size]} ${TEXT_CLASS[colour]} max-w-full shrink ${className}`}
+      // A title is large already, and one word of it must fit a line.
+      maxFontSizeMultiplier={size === 'title' ? 1.5 : MAX_TEXT_SCALE}
+      className={`${SIZE_CLASS[size]} ${TEXT_CLASS[colour]} min-w-0 max-w-full shrink ${className}`}
       style={{
         fontFamily: fontFor(language, bold),
         textAlign: centred ? 'center' : startAlign(),

@@ -1,4 +1,5 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import { FlashList } from '@shopify/flash-list'
+import * as Arr from 'effect/Array'
 import { type ReactElement, useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { NoPlants } from '@/components/NoPlants'
@@ -8,7 +9,6 @@ import { Choices } from '@/components/ui/Choices'
 import { RoundButton } from '@/components/ui/RoundButton'
 import { Screen } from '@/components/ui/Screen'
 import { byNextDue } from '@/domain/agenda'
-import type { Plant } from '@/domain/schema'
 import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { useLocale } from '@/hooks/useLocale'
 import { useApp } from '@/store'
@@ -16,18 +16,15 @@ import { PlantCard } from './components/PlantCard'
 
 const ORDERS = ['name', 'due'] as const
 
-const renderCard: ListRenderItem<Plant> = ({ item }) => (
-  <PlantCard plant={item} />
-)
-
 export function PlantsScreen(): ReactElement {
   const { t } = useLocale()
   const columns = useIsLargeText() ? 1 : 2
   const plants = useApp((state) => state.plants)
   const [order, setOrder] = useState<(typeof ORDERS)[number]>('name')
-  const sorted = useMemo(
-    () => (order === 'due' ? byNextDue(plants) : plants),
-    [plants, order]
+  // Rows of our own: in a browser, the list's columns ignore right-to-left.
+  const rows = useMemo(
+    () => Arr.chunksOf(order === 'due' ? byNextDue(plants) : plants, columns),
+    [plants, order, columns]
   )
   return (
     <Screen>
@@ -61,10 +58,18 @@ export function PlantsScreen(): ReactElement {
             <FlashList
               // A new order starts at the top.
               key={order}
-              data={sorted}
-              numColumns={columns}
-              renderItem={renderCard}
-              keyExtractor={({ id }) => id}
+              data={rows}
+              renderItem={({ item: row }) => (
+                <View className="flex-row">
+                  {row.map((plant, column) => (
+                    // biome-ignore lint/suspicious/noArrayIndexKey: the list reuses a row's cards for other plants
+                    <View key={column} style={{ width: `${100 / columns}%` }}>
+                      <PlantCard plant={plant} />
+                    </View>
+                  ))}
+                </View>
+              )}
+              keyExtractor={([first]) => first.id}
               maintainVisibleContentPosition={{ disabled: true }}
             />
           </View>

@@ -1,7 +1,6 @@
 import type { Messages } from '../../messages'
 
 export const common: Messages['common'] = {
-  appName: 'Pflanzentagebuch',
   comma: ', ',
   back: 'Zurück',
   close: 'Schließen',

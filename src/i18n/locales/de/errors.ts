@@ -2,13 +2,14 @@ import type { Messages } from '../../messages'
 
 export const errors: Messages['errors'] = {
   input: {
-    required: 'Bitte fülle dieses Feld aus.',
+    required: 'Eine Notiz braucht einen Text.',
     tooLong: 'Verwende höchstens %{max} Zeichen.',
     notNumber: 'Gib eine Zahl ein.',
     notWhole: 'Gib eine ganze Zahl ein.',
     outOfRange: 'Gib eine Zahl im Bereich %{min}–%{max} ein.',
     futureDate: 'Das Datum darf nicht in der Zukunft liegen.',
   },
+  noNickname: 'Gib der Pflanze einen Namen.',
   wholeDays: 'Gib ganze Tage ein.',
   failure: {
     storage:

@@ -9,6 +9,7 @@ import { photos } from './photos'
 import { plants } from './plants'
 import { reminders } from './reminders'
 import { settings } from './settings'
+import system from './system.json'
 import { today } from './today'
 
 export const de = {
@@ -23,5 +24,6 @@ export const de = {
   plants,
   reminders,
   settings,
+  system,
   today,
 }

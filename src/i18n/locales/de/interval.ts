@@ -21,10 +21,9 @@ export const interval: Messages['interval'] = {
   capped:
     'Möglich sind %{min}–%{max} Tage, daher ist der Vorschlag auf %{days} begrenzt.',
   dormant: 'Ruht im Winter und braucht dann oft weniger.',
-  nextDue: 'Fällig: %{date} (%{relative})',
+  nextDue: 'Fällig: %{date}',
   makesOverdue: 'Damit ist die Pflanze überfällig.',
   notDoneYet: 'Der Abstand zählt ab dem ersten Eintrag.',
-  changes: 'Das ändert sich',
   recomputed: {
     one: '%{task}: neu berechnet, von %{from} Tagen auf %{count} Tag.',
     other: '%{task}: neu berechnet, von %{from} auf %{count} Tage.',

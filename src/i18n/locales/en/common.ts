@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Plant Care Log',
   comma: ', ',
   back: 'Back',
   close: 'Close',

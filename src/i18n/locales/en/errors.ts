@@ -1,12 +1,13 @@
 export const errors = {
   input: {
-    required: 'Please fill this in.',
+    required: 'A note needs some text.',
     tooLong: 'Use at most %{max} characters.',
     notNumber: 'Enter a number.',
     notWhole: 'Enter a whole number.',
     outOfRange: 'Enter a number in the range %{min}–%{max}.',
     futureDate: 'The date cannot be in the future.',
   },
+  noNickname: 'Give the plant a nickname.',
   wholeDays: 'Enter whole days.',
   failure: {
     storage:

@@ -19,10 +19,9 @@ export const interval = {
   capped:
     'The range is %{min}–%{max} days, so the suggestion is capped at %{days}.',
   dormant: 'Rests in winter and may need less then.',
-  nextDue: 'Next due: %{date} (%{relative})',
+  nextDue: 'Next due: %{date}',
   makesOverdue: 'This makes the plant overdue.',
   notDoneYet: 'The interval starts once you first log this care.',
-  changes: 'What this changes',
   recomputed: {
     one: '%{task}: recomputed from %{from} days to %{count} day.',
     other: '%{task}: recomputed from %{from} to %{count} days.',

@@ -1,7 +1,6 @@
 import type { Messages } from '../../messages'
 
 export const common: Messages['common'] = {
-  appName: 'دفتر گیاهان',
   comma: '، ',
   back: 'بازگشت',
   close: 'بستن',

@@ -2,13 +2,14 @@ import type { Messages } from '../../messages'
 
 export const errors: Messages['errors'] = {
   input: {
-    required: 'لطفاً این قسمت را پر کنید.',
+    required: 'یادداشت نمی‌تواند خالی باشد.',
     tooLong: 'حداکثر %{max} نویسه بنویسید.',
     notNumber: 'یک عدد وارد کنید.',
     notWhole: 'یک عدد صحیح وارد کنید.',
     outOfRange: 'عددی از %{min} تا %{max} وارد کنید.',
     futureDate: 'تاریخ نمی‌تواند در آینده باشد.',
   },
+  noNickname: 'برای گیاه یک اسم بنویسید.',
   wholeDays: 'تعداد روز را به‌صورت عدد صحیح وارد کنید.',
   failure: {
     storage: 'ذخیره نشد و چیزی تغییر نکرد. شاید حافظهٔ دستگاه پر است.',

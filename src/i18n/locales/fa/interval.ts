@@ -20,10 +20,9 @@ export const interval: Messages['interval'] = {
   result: 'پس %{days}',
   capped: 'بازهٔ مجاز %{min} تا %{max} روز است، پس پیشنهاد به %{days} محدود شد.',
   dormant: 'زمستان استراحت می‌کند و شاید کمتر بخواهد.',
-  nextDue: 'نوبت بعدی: %{date} (%{relative})',
+  nextDue: 'نوبت بعدی: %{date}',
   makesOverdue: 'با این فاصله، نوبت گیاه عقب‌افتاده می‌شود.',
   notDoneYet: 'فاصله از اولین باری که ثبت کنید حساب می‌شود.',
-  changes: 'آنچه تغییر می‌کند',
   recomputed: {
     one: '%{task}: از %{from} به %{count} روز تغییر کرد.',
     other: '%{task}: از %{from} به %{count} روز تغییر کرد.',

@@ -38,6 +38,7 @@ export function EntryEditor({ plantId, entry }: Props): ReactElement {
       exit={exit}
       footer={
         <Button
+          closes
           testID="save"
           label={t('common.save')}
           disabled={

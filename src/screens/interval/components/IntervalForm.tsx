@@ -40,6 +40,7 @@ export function IntervalForm({ plant, kind }: Props): ReactElement {
       exit={exit}
       footer={
         <Button
+          closes
           testID="save"
           label={t('common.save')}
           disabled={Either.isLeft(checked)}

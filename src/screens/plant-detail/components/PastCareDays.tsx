@@ -36,6 +36,7 @@ export function PastCareDays({ kind, onChoose, onClose }: Props): ReactElement {
           return (
             <Tap
               key={ago}
+              closes
               testID={`days-ago-${ago}`}
               label={names.join(t('common.comma'))}
               onPress={() => onChoose(day)}
@@ -58,6 +59,7 @@ export function PastCareDays({ kind, onChoose, onClose }: Props): ReactElement {
       />
       {picked && (
         <Button
+          closes
           testID="log-day"
           label={t('care.logDay')}
           disabled={!!error}

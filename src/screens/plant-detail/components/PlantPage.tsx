@@ -1,12 +1,9 @@
 import { FlashList } from '@shopify/flash-list'
-import { router } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { goBack } from '@/components/navigation'
 import { report } from '@/components/toasts'
 import { Confirm } from '@/components/ui/Confirm'
-import { RoundButton } from '@/components/ui/RoundButton'
 import { Screen } from '@/components/ui/Screen'
 import type { Plant } from '@/domain/schema'
 import { useLocale } from '@/hooks/useLocale'
@@ -15,40 +12,31 @@ import { useTimeline } from '../useTimeline'
 import { PlantOverview } from './PlantOverview'
 import { TimelineHeading } from './TimelineHeading'
 import { TimelineItem } from './TimelineItem'
+import { TopBar } from './TopBar'
+
+/** How far the page scrolls before text can reach the top buttons. */
+const PHOTO_CLEARED_AT = 130
 
 export function PlantPage({ plant }: { plant: Plant }): ReactElement {
   const { t } = useLocale()
-  const { top, bottom } = useSafeAreaInsets()
+  const { bottom } = useSafeAreaInsets()
   const timeline = useTimeline(plant)
   const items = timeline.slice?.items ?? []
+  const [isScrolled, setScrolled] = useState(false)
   const [doomedEventId, setDoomedEventId] = useState<string | null>(null)
 
   return (
     <Screen>
-      <View
-        pointerEvents="box-none"
-        className="absolute end-4 start-4 z-10 flex-row justify-between"
-        style={{ top: top + 8 }}
-      >
-        <RoundButton
-          testID="back"
-          icon="arrow-back"
-          label={t('common.back')}
-          onPress={goBack}
-        />
-        <RoundButton
-          testID="edit-plant"
-          icon="edit"
-          label={t('plants.edit')}
-          onPress={() => router.navigate(`/plant/${plant.id}/edit`)}
-        />
-      </View>
+      <TopBar plant={plant} isSolid={isScrolled} />
       <FlashList
         data={items}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
         drawDistance={600}
         maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={({ nativeEvent }) =>
+          setScrolled(nativeEvent.contentOffset.y > PHOTO_CLEARED_AT)
+        }
         onEndReached={timeline.showMore}
         onEndReachedThreshold={1}
         ListHeaderComponent={

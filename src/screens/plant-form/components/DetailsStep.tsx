@@ -47,7 +47,9 @@ export function DetailsStep({
         value={values.nickname}
         error={
           hasTriedNext || values.nickname !== ''
-            ? inputErrorText(checks.nickname, locale)
+            ? inputErrorText(checks.nickname, locale, {
+                required: 'errors.noNickname',
+              })
             : undefined
         }
         onChangeText={(nickname) => change({ nickname })}

@@ -33,6 +33,7 @@ export function PlantEditor({
     2: (
       <Button
         key="next"
+        closes
         testID="next"
         label={t('common.next')}
         disabled={Either.isLeft(checks.acquiredOn)}
@@ -42,6 +43,7 @@ export function PlantEditor({
     3: (
       <Button
         key="save"
+        closes
         testID="save"
         label={t('common.save')}
         disabled={!editor.canSave}

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon'
 import { Tap, type TapProps } from '@/components/ui/Tap'
 import { Text } from '@/components/ui/Text'
 import { speciesOf } from '@/domain/catalog'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { useLocale } from '@/hooks/useLocale'
 
 interface Props extends TapProps {
@@ -20,7 +21,9 @@ export function SpeciesRow({ speciesId, icon, ...tap }: Props): ReactElement {
       className="flex-row items-center gap-3 rounded-lg border border-line bg-card px-3 py-2"
       {...tap}
     >
-      <PlantPicture plant={{ speciesId }} className="h-11 w-11 rounded-md" />
+      {!useIsLargeText() && (
+        <PlantPicture plant={{ speciesId }} className="h-11 w-11 rounded-md" />
+      )}
       <View className="flex-1">
         <Text bold>{speciesName(speciesId)}</Text>
         {scientificName !== '' && (

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Toaster } from 'sonner-native'
 import { goToToday } from '@/components/navigation'
+import { TapShield } from '@/components/ui/TapShield'
 import { layoutIsRtl } from '@/platform/layout'
 import { onReminderTapped } from '@/reminders/device'
 import { usePalette } from '@/theme/usePalette'
@@ -30,6 +31,7 @@ export function Navigator(): ReactElement {
         visibleToasts={5}
         gap={4}
       />
+      <TapShield />
       <RestartPrompt />
     </LocaleProvider>
   )

@@ -76,7 +76,7 @@ export function ReminderRows(): ReactElement {
           icon="verified-user"
           tone={permission === 'granted' ? 'leaf' : 'feed'}
           label={t('settings.permission.label')}
-          value={`${status} – ${remedy}`}
+          value={status}
         />
       </Tap>
     </>

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { type Emblem, IconDot } from '@/components/ui/IconDot'
 import { Text } from '@/components/ui/Text'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 
 interface Props extends Emblem {
   label: string
@@ -19,7 +20,7 @@ export function SettingLine({
 }: Props): ReactElement {
   return (
     <View className="min-h-12 flex-row items-center gap-3">
-      <IconDot {...emblem} />
+      {!useIsLargeText() && <IconDot {...emblem} />}
       <View className="flex-1">
         <Text colour={emblem.tone === 'late' ? 'late' : 'ink'}>{label}</Text>
         {value && (

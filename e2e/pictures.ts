@@ -1,0 +1,86 @@
+import { tap } from './app'
+
+/** A JPEG whose top half is red and whose bottom half is `colour`. */
+export async function jpeg(page, width, height, colour = '#00f') {
+  const url = await page.evaluate(
+    ([width, height, colour]) => {
+      const canvas = Object.assign(document.createElement('canvas'), {
+        width,
+        height,
+      })
+      const pen = canvas.getContext('2d')
+      pen.fillStyle = colour
+      pen.fillRect(0, 0, width, height)
+      pen.fillStyle = '#f00'
+      pen.fillRect(0, 0, width, height / 2)
+      return canvas.toDataURL('image/jpeg')
+    },
+    [width, height, colour]
+  )
+  return Buffer.from(url.split(',')[1], 'base64')
+}
+
+/** Adds an EXIF block with an orientation and a GPS latitude. */
+export function withExif(picture, orientation) {
+  const exif = Buffer.from(
+    [
+      '457869660000 4d4d002a00000008', // "Exif", big-endian TIFF header
+      `0002 0112000300000001000${orientation}0000`, // orientation
+      '882500040000000100000026 00000000', // where the GPS block is
+      '0002 00010002000000024e000000', // north
+      '000200050000000300000044 00000000', // where the latitude is
+      '0000003400000001 0000001f00000001 0000000c00000001', // 52° 31' 12"
+    ]
+      .join('')
+      .replaceAll(' ', ''),
+    'hex'
+  )
+  const marker = Buffer.from([0xff, 0xe1, 0, exif.length + 2])
+  return Buffer.concat([
+    picture.subarray(0, 2),
+    marker,
+    exif,
+    picture.subarray(2),
+  ])
+}
+
+export async function choose(page, pictures, mimeType = 'image/jpeg') {
+  const chooser = page.waitForEvent('filechooser')
+  await tap(page, 'photo-library')
+  await (await chooser).setFiles(
+    pictures.map((buffer, n) => ({ name: `${n}.jpg`, mimeType, buffer }))
+  )
+}
+
+/** Each stored photo: its size, its bytes and which corners are red. */
+export const storedPhotos = (page) =>
+  page.evaluate(async () => {
+    const done = (request) =>
+      new Promise((resolve) => {
+        request.onsuccess = () => resolve(request.result)
+      })
+    if ((await indexedDB.databases()).length === 0) return []
+    const database = await done(indexedDB.open('plant-care'))
+    const photos = database.transaction('photos').objectStore('photos')
+    const blobs = await done(photos.getAll())
+    database.close()
+    return Promise.all(
+      blobs.map(async (blob) => {
+        const bitmap = await createImageBitmap(blob)
+        const pen = new OffscreenCanvas(4, 4).getContext('2d')
+        pen.drawImage(bitmap, 0, 0, 4, 4)
+        const isRed = (x, y) => pen.getImageData(x, y, 1, 1).data[0] > 128
+        return {
+          type: blob.type,
+          size: [bitmap.width, bitmap.height],
+          hasExif: (await blob.text()).includes('Exif'),
+          red: [
+            isRed(0, 0) && 'top-left',
+            isRed(3, 0) && 'top-right',
+            isRed(0, 3) && 'bottom-left',
+            isRed(3, 3) && 'bottom-right',
+          ].filter(Boolean),
+        }
+      })
+    )
+  })

@@ -1,0 +1,93 @@
+import * as Either from 'effect/Either'
+import type { EntryInput } from '@/domain/entryForm'
+import { BLANK_PLANT_FORM, type PlantInput } from '@/domain/plantForm'
+import { createMemoryPhotoStore } from '@/photos/memory'
+import { createMemoryScheduler, type MemoryScheduler } from '@/reminders/memory'
+import { createRepository } from '@/storage/keyValueRepository'
+import type { KeyValueStore } from '@/storage/keyValueStore'
+import { createMemoryKeyValueStore } from '@/storage/memory'
+import type { Ports, Result } from '@/store/core'
+import { type App, createApp } from '@/store/createApp'
+
+/** What outlives the app on a phone: its storage, reminders and clock. */
+export interface Phone {
+  now: Date
+  values: Map<string, string>
+  files: Map<string, string>
+  storage: KeyValueStore
+  scheduler: MemoryScheduler
+  languages: string[]
+  newId(): string
+  /** Starts the app and waits until it has nothing left to do. */
+  launch(ports?: Partial<Ports>): Promise<App>
+}
+
+let lastId = 0
+
+export function createPhone(
+  now: Date,
+  values = new Map<string, string>(),
+  files = new Map<string, string>()
+): Phone {
+  const phone: Phone = {
+    now,
+    values,
+    files,
+    storage: createMemoryKeyValueStore(values),
+    scheduler: createMemoryScheduler(() => phone.now),
+    languages: ['en-US'],
+    newId: () =>
+      `00000000-0000-4000-8000-${String(++lastId).padStart(12, '0')}`,
+    async launch(ports = {}) {
+      const app = createApp({
+        repository: createRepository(phone.storage),
+        photos: createMemoryPhotoStore(files),
+        scheduler: phone.scheduler,
+        now: () => phone.now,
+        newId: phone.newId,
+        systemLanguages: () => phone.languages,
+        ...ports,
+      })
+      await app.start()
+      await app.idle()
+      return app
+    },
+  }
+  return phone
+}
+
+/** The value of an action that must succeed. */
+export const ok = async <T>(result: Result<T>): Promise<T> =>
+  Either.getOrThrowWith(await result, (failure) => new Error(failure))
+
+export const plantInput = (fields: Partial<PlantInput> = {}): PlantInput => ({
+  ...BLANK_PLANT_FORM,
+  speciesId: 'monstera',
+  nickname: 'Monty',
+  water: null,
+  fertilize: null,
+  ...fields,
+})
+
+export const entryInput = (
+  date: string,
+  fields: Partial<EntryInput> = {}
+): EntryInput => ({
+  type: 'note',
+  date,
+  text: 'A new leaf',
+  newPotSize: null,
+  cuttingCount: null,
+  photos: [],
+  ...fields,
+})
+
+export async function addPlant(
+  app: App,
+  fields: Partial<PlantInput> = {}
+): Promise<string> {
+  const id = app.newId()
+  await ok(app.addPlant(id, plantInput(fields)))
+  await app.idle()
+  return id
+}

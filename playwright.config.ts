@@ -5,6 +5,7 @@ const PORT = process.env.E2E_PORT ?? '4173'
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './scripts/installChromium.ts',
   fullyParallel: true,
   forbidOnly: true,
   timeout: 120_000,

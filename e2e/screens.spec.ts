@@ -31,7 +31,8 @@ async function latinText(page) {
   let text = await page.evaluate(() =>
     [
       document.title,
-      document.body.innerText,
+      document.getElementById('root').textContent,
+      document.querySelector('[role=dialog]')?.textContent,
       ...[
         ...document.querySelectorAll('[aria-label], input, textarea, img'),
       ].map(

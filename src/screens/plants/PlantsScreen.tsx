@@ -62,7 +62,6 @@ export function PlantsScreen(): ReactElement {
               renderItem={({ item: row }) => (
                 <View className="flex-row">
                   {row.map((plant, column) => (
-                    // biome-ignore lint/suspicious/noArrayIndexKey: the list reuses a row's cards for other plants
                     <View key={column} style={{ width: `${100 / columns}%` }}>
                       <PlantCard plant={plant} />
                     </View>

@@ -13,6 +13,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset gives this to empty inputs.
+      gray: { 400: 'var(--soft)' },
       scrim: `${palette.light.night}80`,
       ...Object.fromEntries(
         Object.keys(palette.light).map((name) => [name, `var(--${name})`])

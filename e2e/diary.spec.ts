@@ -88,7 +88,7 @@ async function expectNothingLeft(page) {
   await expect
     .poll(async () => JSON.stringify(await storedValues(page)))
     .not.toMatch(/Monty|history|jpg/)
-  await page.clock.fastForward('240:00:00')
+  await page.clock.fastForward(10 * 86_400_000)
   expect(await shownReminders(page)).toEqual([])
 }
 

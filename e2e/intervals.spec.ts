@@ -155,8 +155,13 @@ test('going back keeps what was entered, and leaving asks first', async ({
   await expect(byId(page, 'nickname')).toHaveValue('Kept')
   await tap(page, 'next')
   await expect(byId(page, 'interval-water')).toHaveValue('0x')
-  await page.goBack()
+  // The browser's own Back does the same.
+  for (const next of ['nickname', 'species-search', 'confirm']) {
+    await page.evaluate(() => history.back())
+    await expect(byId(page, next)).toBeVisible()
+  }
   await tap(page, 'confirm')
+  await expect(page).toHaveURL('/plants')
   await expect(page.getByText('0 plants')).toBeVisible()
 })
 

@@ -3,6 +3,7 @@ import { useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useRef, useState } from 'react'
 import { showFailure } from '@/components/toasts'
+import { useBrowserBack } from '@/platform/useBrowserBack'
 import type { Result } from '@/store/core'
 
 export interface EditorExit {
@@ -21,7 +22,9 @@ export function useEditorExit(
   const phase = useRef<'editing' | 'writing' | 'finished'>('editing')
   const [question, setQuestion] = useState<EditorExit['question']>(null)
 
-  usePreventRemove(isChanged || !!stepBack, ({ data: { action } }) => {
+  const isGuarded = isChanged || !!stepBack
+  useBrowserBack(isGuarded)
+  usePreventRemove(isGuarded, ({ data: { action } }) => {
     const discard = (): void => {
       setQuestion(null)
       navigation.dispatch(action)

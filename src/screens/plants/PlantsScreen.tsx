@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import * as Arr from 'effect/Array'
 import { type ReactElement, useMemo, useState } from 'react'
 import { View } from 'react-native'
@@ -6,6 +5,7 @@ import { NoPlants } from '@/components/NoPlants'
 import { startAddingPlant } from '@/components/navigation'
 import { TabTitle } from '@/components/TabTitle'
 import { Choices } from '@/components/ui/Choices'
+import { List } from '@/components/ui/List'
 import { RoundButton } from '@/components/ui/RoundButton'
 import { Screen } from '@/components/ui/Screen'
 import { byNextDue } from '@/domain/agenda'
@@ -55,7 +55,7 @@ export function PlantsScreen(): ReactElement {
             />
           </View>
           <View className="flex-1 px-2.5">
-            <FlashList
+            <List
               // A new order starts at the top.
               key={order}
               data={rows}
@@ -69,7 +69,6 @@ export function PlantsScreen(): ReactElement {
                 </View>
               )}
               keyExtractor={([first]) => first.id}
-              maintainVisibleContentPosition={{ disabled: true }}
             />
           </View>
         </>

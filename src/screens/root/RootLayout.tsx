@@ -1,4 +1,6 @@
 import '@/theme/global.css'
+// Listens for a browser's Back before the router does.
+import '@/platform/useBrowserBack'
 import { useFonts } from 'expo-font'
 import { SplashScreen } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'

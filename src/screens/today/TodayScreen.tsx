@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import * as Match from 'effect/Match'
 import { type ReactElement, useMemo } from 'react'
 import { View } from 'react-native'
 import { NoPlants } from '@/components/NoPlants'
 import { TabTitle } from '@/components/TabTitle'
+import { List } from '@/components/ui/List'
 import { Screen } from '@/components/ui/Screen'
 import { useLocale } from '@/hooks/useLocale'
 import { useToday } from '@/hooks/useToday'
@@ -43,12 +43,11 @@ export function TodayScreen(): ReactElement {
           <NoPlants />
         </>
       ) : (
-        <FlashList
+        <List
           data={rows}
           renderItem={({ item }) => renderRow(item)}
           keyExtractor={keyOfRow}
           getItemType={(row) => row._tag}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={TodayBanners}
           // Lets the last row scroll clear of a toast.
           ListFooterComponent={<View className="h-20" />}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { report } from '@/components/toasts'
 import { Confirm } from '@/components/ui/Confirm'
+import { List } from '@/components/ui/List'
 import { Screen } from '@/components/ui/Screen'
 import type { Plant } from '@/domain/schema'
 import { useLocale } from '@/hooks/useLocale'
@@ -28,12 +28,11 @@ export function PlantPage({ plant }: { plant: Plant }): ReactElement {
   return (
     <Screen>
       <TopBar plant={plant} isSolid={isScrolled} />
-      <FlashList
+      <List
         data={items}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
         drawDistance={600}
-        maintainVisibleContentPosition={{ disabled: true }}
         onScroll={({ nativeEvent }) =>
           setScrolled(nativeEvent.contentOffset.y > PHOTO_CLEARED_AT)
         }

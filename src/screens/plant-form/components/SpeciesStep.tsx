@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { type ReactElement, useMemo, useRef } from 'react'
 import { View } from 'react-native'
 import { TextField } from '@/components/ui/Field'
+import { List } from '@/components/ui/List'
 import { Text } from '@/components/ui/Text'
 import { CATALOG, OTHER_SPECIES_ID } from '@/domain/catalog'
 import { searchSpecies } from '@/domain/speciesSearch'
@@ -57,12 +58,10 @@ export function SpeciesStep({ query, onQuery, onChoose }: Props): ReactElement {
           </Text>
         )}
       </View>
-      <FlashList
+      <List
         ref={list}
         data={ids}
         keyExtractor={(id) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: id }) => (
           <View className="px-4 pb-2">
             <SpeciesRow

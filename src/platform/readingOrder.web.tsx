@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react'
+import { View, type ViewProps } from 'react-native'
+
+function Row({ index, ...props }: ViewProps & { index: number }): ReactElement {
+  return <View {...props} {...{ dataSet: { row: index } }} />
+}
+
+const indexOf = (row: Element): number => Number(row.getAttribute('data-row'))
+
+function sortRows(): void {
+  const lists = [...document.querySelectorAll('[data-row]:first-child')]
+  for (const { parentElement } of lists) {
+    const rows = [...(parentElement?.children ?? [])]
+    const sorted = [...rows].sort((a, b) => indexOf(a) - indexOf(b))
+    if (sorted.every((row, place) => row === rows[place])) continue
+    // The focused row stays put, as moving it would drop the focus.
+    const fixed = Math.max(
+      0,
+      sorted.findIndex((row) => row.contains(document.activeElement))
+    )
+    sorted[fixed]?.before(...sorted.slice(0, fixed))
+    sorted[fixed]?.after(...sorted.slice(fixed + 1))
+  }
+}
+
+/**
+ * FlashList reuses rows in any order and places them by coordinates, but a
+ * browser's keyboard and screen reader follow the order of the document.
+ */
+export const READING_ORDER = {
+  CellRendererComponent: Row,
+  onCommitLayoutEffect: sortRows,
+}

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs'
 import { expect } from '@playwright/test'
 import { shiftDay } from '@/domain/days'
+import { jpeg } from '@/testing/jpeg'
 import { addPlant, ok } from '@/testing/phone'
 import {
   byId,
@@ -12,7 +13,7 @@ import {
   tap,
   test,
 } from './app'
-import { choose, jpeg, storedPhotos } from './pictures'
+import { choose, storedPhotos } from './photoFiles'
 
 async function plantWithPhotoAndEntry(page) {
   const picture = await jpeg(page, 300, 200)

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test'
+import { jpeg } from '@/testing/jpeg'
 import { addPlant, ok } from '@/testing/phone'
 import { byId, openWith, savePlant, startPlant, tap, test } from './app'
-import { choose, jpeg, storedPhotos, withExif } from './pictures'
+import { choose, storedPhotos, withExif } from './photoFiles'
 
 const openEditor = (page, language = 'en') =>
   openWith(

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test'
+import { jpeg } from '@/testing/jpeg'
 import { addPlant, entryInput, ok } from '@/testing/phone'
 import { byId, NOW, openWith, tap } from './app'
-import { choose, jpeg } from './pictures'
+import { choose } from './photoFiles'
 
 const TEXTS = {
   en: [

@@ -1,25 +1,5 @@
 import { tap } from './app'
 
-/** A JPEG whose top half is red and whose bottom half is `colour`. */
-export async function jpeg(page, width, height, colour = '#00f') {
-  const url = await page.evaluate(
-    ([width, height, colour]) => {
-      const canvas = Object.assign(document.createElement('canvas'), {
-        width,
-        height,
-      })
-      const pen = canvas.getContext('2d')
-      pen.fillStyle = colour
-      pen.fillRect(0, 0, width, height)
-      pen.fillStyle = '#f00'
-      pen.fillRect(0, 0, width, height / 2)
-      return canvas.toDataURL('image/jpeg')
-    },
-    [width, height, colour]
-  )
-  return Buffer.from(url.split(',')[1], 'base64')
-}
-
 /** Adds an EXIF block with an orientation and a GPS latitude. */
 export function withExif(picture, orientation) {
   const exif = Buffer.from(

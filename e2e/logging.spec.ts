@@ -189,3 +189,15 @@ test('a damaged record is reported, and the rest load', async ({ page }) => {
   )
   await expect(byId(page, 'task-today-water')).toContainText('Sound')
 })
+
+test('lists under another screen draw no more rows than before', async ({
+  page,
+}) => {
+  await openWith(page, async (app) => {
+    for (let count = 0; count < 100; count++) await addPlant(app)
+  })
+  await openDetail(page)
+  await byId(page, 'done-now').first().click()
+  await expect(byId(page, 'timeline-item')).toHaveCount(1)
+  expect(await page.getByTestId(/^(done|plant-card)$/).count()).toBeLessThan(50)
+})

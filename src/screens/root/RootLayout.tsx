@@ -1,4 +1,5 @@
 import '@/theme/global.css'
+import '@/theme/browser.css'
 // Listens for a browser's Back before the router does.
 import '@/platform/useBrowserBack'
 import { useFonts } from 'expo-font'

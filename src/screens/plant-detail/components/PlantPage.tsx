@@ -33,11 +33,9 @@ export function PlantPage({ plant }: { plant: Plant }): ReactElement {
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
         drawDistance={600}
-        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-          // A browser reports an offset of 0 for a screen that is covered.
-          if (layoutMeasurement.height > 0)
-            setScrolled(contentOffset.y > PHOTO_CLEARED_AT)
-        }}
+        onScroll={({ nativeEvent }) =>
+          setScrolled(nativeEvent.contentOffset.y > PHOTO_CLEARED_AT)
+        }
         onEndReached={timeline.showMore}
         onEndReachedThreshold={1}
         ListHeaderComponent={

@@ -201,3 +201,29 @@ test('lists under another screen draw no more rows than before', async ({
   await expect(byId(page, 'timeline-item')).toHaveCount(1)
   expect(await page.getByTestId(/^(done|plant-card)$/).count()).toBeLessThan(50)
 })
+
+test('tapping Done down the list never hits an Undo that comes up', async ({
+  page,
+}) => {
+  await openWith(page, async (app) => {
+    for (const nickname of 'ABCD') await addPlant(app, { nickname })
+  })
+  await expect(byId(page, 'done')).toHaveCount(8)
+  const boxes = await Promise.all(
+    (await byId(page, 'done').all())
+      .slice(0, 6)
+      .map((button) => button.boundingBox())
+  )
+  await page.clock.pauseAt(NOW.getTime() + 600_000)
+  const events = async () =>
+    JSON.stringify(await storedValues(page)).split('doneAt').length - 1
+  let logged = 0
+  for (const { x, y } of boxes) {
+    await page.mouse.click(x + 40, y + 20)
+    await page.clock.runFor(400)
+    expect(await events()).toBeGreaterThanOrEqual(logged)
+    logged = await events()
+  }
+  expect(logged).toBeGreaterThanOrEqual(3)
+  await expect(byId(page, 'undo')).toHaveCount(logged)
+})

@@ -71,6 +71,7 @@ export function PhotoWell({
             <Button
               key={source}
               compact
+              closes
               variant="tinted"
               testID={`photo-${source}`}
               icon={icon}

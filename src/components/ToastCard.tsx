@@ -25,25 +25,26 @@ export function ToastCard({ text, isError, onUndo }: Props): ReactElement {
   return (
     <View
       testID="toast"
-      className={`mx-4 min-h-12 flex-row items-center gap-2 rounded-lg ps-4 ${onUndo ? '' : 'pe-4'} ${isError ? 'bg-late' : 'bg-ink'}`}
+      className={`mx-4 min-h-12 flex-row items-center gap-2 rounded-lg pe-4 ${onUndo ? '' : 'ps-4'} ${isError ? 'bg-late' : 'bg-ink'}`}
     >
-      {isError && <Icon name="error-outline" colour="page" />}
-      <Text size="small" colour="page" className="flex-1 py-3">
-        {text}
-      </Text>
+      {/* At the start: toasts come up over Today, whose Done is at the end. */}
       {onUndo && (
         <Tap
           testID="undo"
           label={`${t('care.undo')}: ${text}`}
           disabled={!isArmed}
           onPress={onUndo}
-          className="justify-center self-stretch px-4"
+          className="justify-center self-stretch pe-2 ps-4"
         >
           <Text bold size="small" colour="page" className="underline">
             {t('care.undo')}
           </Text>
         </Tap>
       )}
+      {isError && <Icon name="error-outline" colour="page" />}
+      <Text size="small" colour="page" className="flex-1 py-3">
+        {text}
+      </Text>
     </View>
   )
 }

@@ -19,6 +19,12 @@ export interface PhotoPicker {
   pick(source: PhotoSource): Promise<void>
 }
 
+/**
+ * Android can take down the screens behind the picker and leave this code
+ * running. The editor that is opened again then collects the answer here.
+ */
+let openPick: Promise<PickedPhoto[] | 'denied'> | undefined
+
 /** Adds photos to the editor that `draft` describes, and cleans up after it. */
 export function usePhotoPicker(
   draft: Draft,
@@ -59,12 +65,19 @@ export function usePhotoPicker(
 
   async function pick(source: PhotoSource): Promise<void> {
     await app.saveDraft(draft)
-    const picked = await pickPhotos(source, room).catch(() => {
+    openPick = pickPhotos(source, room).catch(() => {
       if (source === 'library') showFailure('notAnImage')
       else showToast(({ t }) => t('photos.cameraFailed'), { isError: true })
       return []
     })
+    const picked = await openPick
+    if (!editor.isOpen) return
     void app.saveDraft(null)
+    await receive(picked)
+  }
+
+  async function receive(picked: PickedPhoto[] | 'denied'): Promise<void> {
+    openPick = undefined
     setCameraDenied(picked === 'denied')
     if (picked !== 'denied') await add(picked)
   }
@@ -72,11 +85,13 @@ export function usePhotoPicker(
   const resume = useEffectEvent(async () => {
     if (!isRestored) return
     void app.saveDraft(null)
-    await add(await interruptedPick())
+    const pending = await interruptedPick()
+    await receive(pending.length > 0 ? pending : ((await openPick) ?? []))
   })
 
   useEffect(() => {
     editor.isOpen = true
+    app.holdPhotos(editor.paths)
     void resume()
     return () => {
       editor.isOpen = false

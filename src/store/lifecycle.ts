@@ -1,5 +1,4 @@
 import { dayOf } from '@/domain/days'
-import { photosOfDraft } from '@/domain/draft'
 import type { Settings } from '@/domain/schema'
 import { resolveLanguage } from '@/i18n/language'
 import { sortedByName } from './collection'
@@ -51,7 +50,7 @@ export function lifecycleActions(
       })
       reminders.rebuild()
       for (const id of snapshot.deletedPlantIds) purgeLater(core, id)
-      loose.restore(snapshot.loosePhotos, draft ? photosOfDraft(draft) : [])
+      loose.restore(snapshot.loosePhotos, draft)
     } catch (error) {
       store.setState({ status: 'failed' })
       throw error

@@ -1,3 +1,4 @@
+import { type Draft, photosOfDraft } from '@/domain/draft'
 import { isDiaryEntry } from '@/domain/history'
 import { ENTRY_TYPES } from '@/domain/schema'
 import { plantIdOfPhoto } from '@/photos/photoStore'
@@ -12,8 +13,10 @@ import type { Core } from './core'
 export interface LoosePhotos {
   /** Photos of an open editor, which a sweep passes over. */
   held: Set<string>
+  /** The same for the stored draft, which outlives its editor. */
+  holdDraft(draft: Draft | null): void
   /** Takes over the stored list at launch. */
-  restore(paths: string[], held: string[]): void
+  restore(paths: string[], draft: Draft | null): void
   /** Lists `paths` and queues a sweep. Call it inside a job. */
   suspect(paths: string[]): Promise<void>
   sweepLater(): void
@@ -21,6 +24,7 @@ export interface LoosePhotos {
 
 export function createLoosePhotos(core: Core): LoosePhotos {
   const held = new Set<string>()
+  let drafted: string[] = []
   let listed: string[] = []
 
   async function list(paths: string[]): Promise<void> {
@@ -47,7 +51,9 @@ export function createLoosePhotos(core: Core): LoosePhotos {
   }
 
   async function sweep(): Promise<void> {
-    const settled = listed.filter((path) => !held.has(path))
+    const settled = listed.filter(
+      (path) => !held.has(path) && !drafted.includes(path)
+    )
     if (settled.length === 0) return
     for (const path of settled) {
       if (!(await mayBeInUse(path))) await core.photos.remove(path)
@@ -57,14 +63,18 @@ export function createLoosePhotos(core: Core): LoosePhotos {
 
   const sweepLater = (): void => void core.run(sweep)
 
+  function holdDraft(draft: Draft | null): void {
+    drafted = draft ? photosOfDraft(draft) : []
+    sweepLater()
+  }
+
   return {
     held,
     sweepLater,
-    restore(paths, stillOpen) {
+    holdDraft,
+    restore(paths, draft) {
       listed = paths
-      held.clear()
-      for (const path of stillOpen) held.add(path)
-      sweepLater()
+      holdDraft(draft)
     },
     async suspect(paths) {
       if (paths.length === 0) return

@@ -9,6 +9,8 @@ import type { LoosePhotos } from './loosePhotos'
 export interface PhotoActions {
   /** Stores a picture for an open editor and gives its path. */
   addPhoto(plantId: string, picked: PickedPhoto): Result<string>
+  /** An editor has opened with these: they stay until it releases them. */
+  holdPhotos(paths: Iterable<string>): void
   /** The editor has closed: those that it did not save are deleted. */
   releasePhotos(paths: Iterable<string>): void
   /** Drops a picture that was picked but has no place. */
@@ -40,6 +42,9 @@ export function photoActions(core: Core, loose: LoosePhotos): PhotoActions {
       await actions.discardPicked(picked)
       return result
     },
+    holdPhotos(paths) {
+      for (const path of paths) loose.held.add(path)
+    },
     releasePhotos(paths) {
       for (const path of paths) loose.held.delete(path)
       loose.sweepLater()
@@ -48,7 +53,10 @@ export function photoActions(core: Core, loose: LoosePhotos): PhotoActions {
     photoUri: (path) => attempt(core.photos.uriOf(path)),
     saveDraft(draft) {
       core.store.setState({ interrupted: null })
-      return core.run(() => core.repository.saveDraft(draft))
+      return core.run(async () => {
+        await core.repository.saveDraft(draft)
+        loose.holdDraft(draft)
+      })
     },
   }
   return actions

@@ -31,7 +31,6 @@ export async function settle(milliseconds = 0) {
 
 export async function launch(initialUrl = '/') {
   await app.idle()
-  app.store.setState({ status: 'loading' })
   const view = renderRouter('./app', { initialUrl })
   await settle()
   return view

@@ -3,6 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker'
 import { type ReactElement, useState } from 'react'
 import { Keyboard, Platform, View } from 'react-native'
+import { EARLIEST_DAY, momentOn } from '@/domain/days'
 import { Tap } from '../ui/Tap'
 import type { MomentPickerProps } from './types'
 
@@ -20,7 +21,10 @@ export function MomentPicker({
   const picker = {
     mode,
     value,
-    ...(maximum && { maximumDate: maximum }),
+    ...(maximum && {
+      minimumDate: momentOn(EARLIEST_DAY),
+      maximumDate: maximum,
+    }),
     onValueChange: (_: unknown, chosen: Date) => onChange(chosen),
   }
 

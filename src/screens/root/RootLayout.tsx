@@ -5,7 +5,7 @@ import '@/platform/useBrowserBack'
 import { useFonts } from 'expo-font'
 import { SplashScreen } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
-import { type ReactElement, useEffect } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Notice } from '@/components/Notice'
@@ -22,9 +22,11 @@ export function RootLayout(): ReactElement | null {
   const { t } = useLocale()
   const [hasFonts, fontError] = useFonts(FONTS)
   const status = useApp((state) => state.status)
-  const isLoading = status === 'loading' || !(hasFonts || fontError)
+  // Not the store's status: Android can mount the app again on a running store.
+  const [hasStarted, setStarted] = useState(false)
+  const isLoading = !hasStarted || !(hasFonts || fontError)
 
-  useEffect(() => void app.start(), [])
+  useEffect(() => void app.start().then(() => setStarted(true)), [])
   useEffect(() => {
     if (!isLoading) SplashScreen.hide()
   }, [isLoading])

@@ -23,7 +23,8 @@ export const interval: Messages['interval'] = {
   dormant: 'Ruht im Winter und braucht dann oft weniger.',
   nextDue: 'Fällig: %{date}',
   makesOverdue: 'Damit ist die Pflanze überfällig.',
-  notDoneYet: 'Der Abstand zählt ab dem ersten Eintrag.',
+  notDoneYet:
+    'Der Abstand zählt, sobald du diese Pflege zum ersten Mal einträgst.',
   recomputed: {
     one: '%{task}: neu berechnet, von %{from} Tagen auf %{count} Tag.',
     other: '%{task}: neu berechnet, von %{from} auf %{count} Tage.',

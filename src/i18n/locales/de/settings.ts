@@ -17,7 +17,7 @@ export const settings: Messages['settings'] = {
   },
   privacy: 'Datenschutz',
   privacyText:
-    'Über die App verlassen keine Daten dieses Gerät. Es gibt kein Konto, keinen Server, keine Werbung und kein Tracking, und deine Pflanzen und Fotos bleiben aus Cloud-Backups heraus. Wenn du die App entfernst, werden auch ihre Daten gelöscht.',
+    'Über die App verlassen keine Daten dieses Gerät. Es gibt kein Konto, keinen Server, keine Werbung und kein Tracking, und deine Pflanzen und Fotos werden nicht in Cloud-Backups gesichert. Wenn du die App entfernst, werden auch ihre Daten gelöscht.',
   privacyTransfer:
     'Nutzt du die Umzugsfunktion deines Handys, kann sie die Daten auf das neue Gerät kopieren.',
   privacyBrowser:

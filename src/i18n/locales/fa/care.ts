@@ -19,7 +19,7 @@ export const care: Messages['care'] = {
   doneNow: 'الان انجام شد',
   undo: 'واگرد',
   alreadyLogged: 'قبلاً ثبت شده است',
-  logPast: 'ثبت روز گذشته',
+  logPast: 'ثبت روزهای قبل',
   earlierDay: 'روزی قبل‌تر',
   logDay: 'ثبت این روز',
   lastDone: 'آخرین بار',

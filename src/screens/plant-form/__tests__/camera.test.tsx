@@ -2,15 +2,19 @@ import * as ImagePicker from 'expo-image-picker'
 import { fireEvent, screen } from 'expo-router/testing-library'
 import { Linking } from 'react-native'
 import { app } from '@/store'
-import { addPlant } from '@/testing/phone'
+import { addPlant, ok } from '@/testing/phone'
+import { timelineOf } from '@/testing/read'
 import { launch, press, settle } from '@/testing/screens'
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
-  launchCameraAsync: () => new Promise(() => {}),
-  getPendingResultAsync: async () => ({
-    assets: [{ uri: 'file:///shot.jpg' }],
+  launchCameraAsync: jest.fn(() => new Promise(() => {})),
+  launchImageLibraryAsync: async () => ({
+    assets: [{ uri: 'file:///old.jpg' }],
   }),
+  getPendingResultAsync: jest.fn(async () => ({
+    assets: [{ uri: 'file:///shot.jpg' }],
+  })),
 }))
 jest.mock('@/photos/device', () => ({
   photoStore: require('@/photos/memory').createMemoryPhotoStore(),
@@ -63,14 +67,27 @@ test('the form and its photo survive Android closing the app behind the camera',
   expect(screen).toHavePathname('/')
 })
 
-test('so does an entry', async () => {
+test('so does an entry with an earlier photo, when the app itself kept running', async () => {
   allowCamera(true)
+  let shoot
+  ImagePicker.launchCameraAsync.mockReturnValueOnce(
+    new Promise((resolve) => {
+      shoot = resolve
+    })
+  )
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(null)
   const view = await launch(`/plant/${await addPlant(app)}/entry`)
   fireEvent.changeText(screen.getByTestId('entry-text'), 'First flower')
+  await press('photo-library')
   await press('photo-camera')
   view.unmount()
+  shoot({ assets: [{ uri: 'file:///shot.jpg' }] })
   await launch()
   await settle()
   expect(screen.getByTestId('entry-text')).toHaveDisplayValue('First flower')
-  expect(screen.getAllByTestId('picked-photo')).toHaveLength(1)
+  await press('save')
+  const [{ photos }] = await timelineOf(app, app.store.getState().plants[0].id)
+  expect(
+    await Promise.all(photos.map((path) => ok(app.photoUri(path))))
+  ).toEqual(['file:///old.jpg', 'file:///shot.jpg'])
 })

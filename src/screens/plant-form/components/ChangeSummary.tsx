@@ -1,13 +1,7 @@
 import * as Either from 'effect/Either'
 import type { ReactElement } from 'react'
 import { Banner } from '@/components/ui/Banner'
-import {
-  conditionsOf,
-  effectsOf,
-  overrideOf,
-  perKind,
-  recompute,
-} from '@/domain/schedule'
+import { conditionsOf, effectsOf, perKind, recompute } from '@/domain/schedule'
 import { useLocale } from '@/hooks/useLocale'
 import { describeEffect } from '@/i18n/intervalText'
 import type { PlantEditorState } from '../usePlantEditor'
@@ -20,13 +14,11 @@ export function ChangeSummary({
 }): ReactElement | null {
   const locale = useLocale()
   if (!plant) return null
-  const overrides = perKind((kind) =>
-    Either.getOrElse(checks[kind], () => overrideOf(plant, kind))
-  )
+  const overrides = perKind((kind) => Either.getOrNull(checks[kind]))
   const edited = recompute(plant, conditionsOf(form.values), overrides)
-  const lines = effectsOf(plant, edited).map((effect) =>
-    describeEffect(effect, locale)
-  )
+  const lines = effectsOf(plant, edited)
+    .filter(({ kind }) => Either.isRight(checks[kind]))
+    .map((effect) => describeEffect(effect, locale))
   if (lines.length === 0) return null
   return (
     <Banner

@@ -23,12 +23,20 @@ export function Navigator(): ReactElement {
   return (
     <LocaleProvider direction={layoutIsRtl() ? 'rtl' : 'ltr'}>
       <ThemeProvider value={{ ...DefaultTheme, colors }}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          {/* iOS would take a swipe to the previous photo for "back". */}
+          <Stack.Screen
+            name="plant/[id]/photos"
+            options={{ gestureEnabled: false }}
+          />
+        </Stack>
       </ThemeProvider>
       <Toaster
         position="bottom-center"
         offset={TOAST_OFFSET + useSafeAreaInsets().bottom}
-        visibleToasts={5}
+        // More than fit into 5 seconds, so no Undo is pushed out early.
+        visibleToasts={12}
         gap={4}
       />
       <TapShield />

@@ -2,10 +2,12 @@ const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
 // Imported by libraries and never used here: zod's messages in every language,
-// and the 1 MB icon font of expo-router's native tabs.
+// the 1 MB icon font of expo-router's native tabs, and the SVG icons of
+// sonner-native's own toasts.
 const UNUSED = [
   [/[\\/]zod[\\/]/, /\/locales\/index\.c?js$/],
   [/[\\/]expo-router[\\/]/, /^expo-symbols$/],
+  [/[\\/]sonner-native[\\/]/, /^react-native-svg$/],
 ]
 
 const config = getDefaultConfig(__dirname)

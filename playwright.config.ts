@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test'
 import { launchOptions } from './scripts/chromium'
 
-const PORT = process.env.E2E_PORT ?? '4173'
+const PORT = 4173
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,8 +19,16 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: launchOptions(),
   },
-  webServer: {
-    command: `sirv dist --single --quiet --host 127.0.0.1 --port ${PORT}`,
-    port: Number(PORT),
-  },
+  webServer: [
+    {
+      command: `sirv dist --single --quiet --host 127.0.0.1 --port ${PORT}`,
+      port: PORT,
+    },
+    {
+      command: `npm start -- --localhost --port ${PORT + 1}`,
+      port: PORT + 1,
+      env: { BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' },
+      timeout: 180_000,
+    },
+  ],
 })

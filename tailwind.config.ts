@@ -10,6 +10,9 @@ const variables = (colours: Record<string, string>): Record<string, string> =>
 export default {
   content: ['./src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // No class sets the theme; the variables below follow the system. But with
+  // "media", NativeWind throws in a browser under the development server.
+  darkMode: 'class',
   theme: {
     colors: {
       transparent: 'transparent',

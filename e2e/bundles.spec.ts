@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { expect, test } from '@playwright/test'
+import palette from '@/theme/palette.json'
 
 const HERMES_MAGIC = 'c61fbc03c103191f'
 
@@ -11,6 +12,8 @@ for (const platform of ['android', 'ios']) {
     const { bundle, assets } = fileMetadata[platform]
     const bytes = readFileSync(`dist-native/${bundle}`)
     expect(bytes.subarray(0, 8).toString('hex')).toBe(HERMES_MAGIC)
+    // Only NativeWind's compiled theme has this colour in lower case.
+    expect(bytes.includes(palette.dark.card.toLowerCase())).toBe(true)
     expect(bytes.length).toBeLessThanOrEqual(5_800_000)
     expect(assets.filter(({ ext }) => ext === 'ttf')).toHaveLength(5)
   })

@@ -1,7 +1,7 @@
 import { chronological, type Day, shiftDay } from './days'
 import { KINDS, type Kind, type Plant } from './schema'
 
-export const UPCOMING_DAYS = 7
+const UPCOMING_DAYS = 7
 export const GROUPS = ['overdue', 'today', 'upcoming'] as const
 export type Group = (typeof GROUPS)[number]
 

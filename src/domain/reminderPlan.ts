@@ -3,7 +3,7 @@ import { type Day, dayOf, momentOn, shiftDay } from './days'
 import type { Plant, Settings } from './schema'
 
 /** iOS keeps 64 pending reminders. */
-export const MAX_PENDING = 60
+const MAX_PENDING = 60
 /** A phone refuses a time that has passed when the request reaches it. */
 const MARGIN_MS = 3000
 

@@ -19,9 +19,7 @@ export const ENTRY_TYPES = ['repotting', 'cutting', 'note'] as const
 export const LANGUAGES = ['en', 'de', 'fa'] as const
 
 export type Kind = (typeof KINDS)[number]
-export type Light = (typeof LIGHTS)[number]
 export type PotSize = (typeof POT_SIZES)[number]
-export type EntryType = (typeof ENTRY_TYPES)[number]
 export type Language = (typeof LANGUAGES)[number]
 
 export const wholeNumberIn = ({ min, max }: Range): z.ZodNumber =>
@@ -104,7 +102,6 @@ export const settingsSchema = z.object({
 })
 
 export type Conditions = z.infer<typeof conditionsSchema>
-export type Task = z.infer<typeof taskSchema>
 export type Plant = z.infer<typeof plantSchema>
 export type CareEvent = z.infer<typeof careEventSchema>
 export type DiaryEntry = z.infer<typeof diaryEntrySchema>

@@ -35,6 +35,5 @@ export const pageSchema = z.object({
 export const ERASING = 'erasing'
 export const indexSchema = z.union([z.array(z.string()), z.literal(ERASING)])
 
-export type Bounds = z.infer<typeof boundsSchema>
 export type LiveRecord = z.infer<typeof liveRecordSchema>
 export type Page = z.infer<typeof pageSchema>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { create } from 'zustand'
 
-const SHIELD_MS = 400
+/** The longest gap between the taps of a double tap. */
+export const DOUBLE_TAP_MS = 500
 const HEIGHT = 64
 
 const useShield = create<{ y: number | null }>(() => ({ y: null }))
@@ -11,7 +12,7 @@ let timer: ReturnType<typeof setTimeout> | undefined
 export function raiseShield(y: number): void {
   useShield.setState({ y })
   clearTimeout(timer)
-  timer = setTimeout(() => useShield.setState({ y: null }), SHIELD_MS)
+  timer = setTimeout(() => useShield.setState({ y: null }), DOUBLE_TAP_MS)
 }
 
 /**

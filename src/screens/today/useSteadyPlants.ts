@@ -1,10 +1,8 @@
 import { useCallback, useEffect, useState } from 'react'
 import { logCare } from '@/components/logCare'
+import { DOUBLE_TAP_MS } from '@/components/ui/TapShield'
 import type { Kind, Plant } from '@/domain/schema'
 import { app, useApp } from '@/store'
-
-/** Longer than the gap in a double tap. */
-const HOLD_MS = 550
 
 interface Hold {
   plants: readonly Plant[]
@@ -27,7 +25,7 @@ export function useSteadyPlants(): SteadyPlants {
 
   useEffect(() => {
     if (!hold) return
-    const timer = setTimeout(() => setHold(null), HOLD_MS)
+    const timer = setTimeout(() => setHold(null), DOUBLE_TAP_MS)
     return () => clearTimeout(timer)
   }, [hold])
 

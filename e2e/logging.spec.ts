@@ -50,7 +50,6 @@ test('Undo is offered for 5 seconds', async ({ page }) => {
   await done(page, 'task-today-water').waitFor()
   await page.clock.pauseAt(NOW.getTime() + 600_000)
   await done(page, 'task-today-water').click()
-  await page.clock.runFor(50)
   await expect(page.getByTestId('undo')).toHaveCount(1)
   await page.clock.runFor(4900)
   await expect(byId(page, 'undo')).toBeEnabled()

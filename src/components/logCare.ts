@@ -5,9 +5,6 @@ import type { Kind, Plant } from '@/domain/schema'
 import { app } from '@/store'
 import { report, showFailure, showToast } from './toasts'
 
-const afterPaint = (job: () => void): void =>
-  void requestAnimationFrame(() => setTimeout(job))
-
 /** Done as the owner sees it: stored at once, with a buzz and an Undo. */
 export async function logCare(
   plant: Plant,
@@ -22,13 +19,10 @@ export async function logCare(
   const event = result.right
   if (event) {
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)
-    // The change is painted first, as a toast takes longer to build than a row.
-    afterPaint(() =>
-      showToast(
-        ({ t, quote }) =>
-          t(`care.${kind}.logged`, { name: quote(plant.nickname) }),
-        { onUndo: () => report(app.removeCare(plant.id, event.id)) }
-      )
+    showToast(
+      ({ t, quote }) =>
+        t(`care.${kind}.logged`, { name: quote(plant.nickname) }),
+      { onUndo: () => report(app.removeCare(plant.id, event.id)) }
     )
   } else showToast(({ t }) => t('care.alreadyLogged'))
   return true
